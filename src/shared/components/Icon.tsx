@@ -1,0 +1,13 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+import { useTheme, type ColorName } from '@/lib/theme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+type Props = { name: IconName; size?: number; color?: ColorName };
+
+/** A decorative glyph. The control or text beside it carries the accessible name. */
+export function Icon({ name, size = 20, color = 'textPrimary' }: Props): ReactElement {
+  const { colors } = useTheme();
+  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+}
