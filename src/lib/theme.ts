@@ -6,6 +6,8 @@ const fixedColors = {
   accent: '#FFD500',
   onAccent: '#1C1C1E',
   switchThumb: '#FFFFFF',
+  overlayLine: '#FFFFFF',
+  overlayHalo: 'rgba(255, 213, 0, 0.32)',
   solar: '#FFD500',
   dcdc: '#2FA38A',
   generator: '#F08A3C',

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Caption } from './Caption';
+import { FieldError } from './FieldError';
 
 export type FormFieldProps = { label: string; error?: string; hint?: string };
 
@@ -15,11 +16,7 @@ export function FormField({
     <View style={styles.field}>
       <Caption>{label}</Caption>
       {children}
-      {error !== undefined && (
-        <Caption role="alert" color="danger">
-          {error}
-        </Caption>
-      )}
+      <FieldError message={error} />
       {error === undefined && hint !== undefined && <Caption>{hint}</Caption>}
     </View>
   );

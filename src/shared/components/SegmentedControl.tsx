@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-type Props<Value> = {
+export type SegmentedControlProps<Value> = {
   /** The accessible name of the group. */
   label: string;
   options: readonly { value: Value; label: string; icon?: IconName }[];
@@ -22,7 +22,7 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
   isAccented,
-}: Props<Value>): ReactElement {
+}: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const playToggleFeedback = useContext(ToggleFeedbackContext);
   const selectedStyle = isAccented ? styles.accented : styles.selected;

@@ -15,6 +15,8 @@ type Props = {
   isTitleHidden?: boolean;
   /** Called by the close button, the scrim and Android's back button. */
   onClose: () => void;
+  /** Actions that stay visible while the content scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 };
 
@@ -24,7 +26,7 @@ type Props = {
  * It is a native modal, which covers toasts, so show errors inside it with `Notice`. iOS presents
  * one modal at a time, so a flow with several steps swaps the children of a single sheet.
  */
-export function Sheet({ title, isTitleHidden, onClose, children }: Props): ReactElement {
+export function Sheet({ title, isTitleHidden, onClose, footer, children }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const offsetY = useSharedValue(SLIDE_DISTANCE);
@@ -46,7 +48,7 @@ export function Sheet({ title, isTitleHidden, onClose, children }: Props): React
           onPress={() => onClose()}
           style={StyleSheet.absoluteFill}
         />
-        <Animated.View style={[styles.sheet, slideStyle]}>
+        <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom }, slideStyle]}>
           <View style={styles.handle} />
           {!isTitleHidden && (
             <View style={styles.header}>
@@ -59,10 +61,11 @@ export function Sheet({ title, isTitleHidden, onClose, children }: Props): React
           <ScrollView
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+            contentContainerStyle={styles.content}
           >
             {children}
           </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
@@ -92,5 +95,11 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: spacing.gutter,
   },
   title: { flex: 1 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+  },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
 }));

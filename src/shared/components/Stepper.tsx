@@ -1,53 +1,68 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { clampNumber, type Limits } from '@/domain/math/numbers';
 import { spacing } from '@/lib/theme';
+import { FieldError } from './FieldError';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Metric } from './Metric';
 
+const NO_LIMITS = { min: -Infinity, max: Infinity };
+
 type Props = {
   label: string;
-  value: string;
+  /** `value`, formatted. */
+  text: string;
   unit?: string;
-  onStep: (direction: -1 | 1) => void;
-  canDecrease?: boolean;
-  canIncrease?: boolean;
-  /** Makes the value a button, such as one that opens a picker. */
+  value: number;
+  step?: number;
+  limits?: Limits;
+  error?: string;
+  onChange: (value: number) => void;
+  /** Makes the figure a button, such as one that opens a picker. */
   onPress?: () => void;
   icon?: IconName;
 };
 
-/** A value with two buttons, named `Decrease <label>` and `Increase <label>`. */
+/** A figure with two buttons, named `Decrease <label>` and `Increase <label>`. */
 export function Stepper({
-  onStep,
-  canDecrease = true,
-  canIncrease = true,
+  text,
+  value,
+  step = 1,
+  limits = NO_LIMITS,
+  error,
+  onChange,
   ...metricProps
 }: Props): ReactElement {
+  const { min, max } = limits;
   return (
-    <View style={styles.row}>
-      <View style={styles.value}>
-        <Metric {...metricProps} />
+    <View style={styles.stepper}>
+      <View style={styles.row}>
+        <View style={styles.figure}>
+          <Metric value={text} {...metricProps} />
+        </View>
+        <IconButton
+          icon="remove"
+          variant="muted"
+          label={`Decrease ${metricProps.label}`}
+          isDisabled={value <= min}
+          onPress={() => onChange(clampNumber(value - step, min, max))}
+        />
+        <IconButton
+          icon="add"
+          variant="muted"
+          label={`Increase ${metricProps.label}`}
+          isDisabled={value >= max}
+          onPress={() => onChange(clampNumber(value + step, min, max))}
+        />
       </View>
-      <IconButton
-        icon="remove"
-        variant="muted"
-        label={`Decrease ${metricProps.label}`}
-        isDisabled={!canDecrease}
-        onPress={() => onStep(-1)}
-      />
-      <IconButton
-        icon="add"
-        variant="muted"
-        label={`Increase ${metricProps.label}`}
-        isDisabled={!canIncrease}
-        onPress={() => onStep(1)}
-      />
+      <FieldError message={error} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  stepper: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  value: { flex: 1 },
+  figure: { flex: 1 },
 });

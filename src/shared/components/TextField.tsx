@@ -5,9 +5,16 @@ import { Caption } from './Caption';
 import { FormField, type FormFieldProps } from './FormField';
 
 type Props = FormFieldProps &
-  Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & { unit?: string };
+  Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & { unit?: string; minHeight?: number };
 
-export function TextField({ label, error, hint, unit, ...inputProps }: Props): ReactElement {
+export function TextField({
+  label,
+  error,
+  hint,
+  unit,
+  minHeight = 48,
+  ...inputProps
+}: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -23,7 +30,7 @@ export function TextField({ label, error, hint, unit, ...inputProps }: Props): R
           cursorColor={colors.textPrimary}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[styles.input, inputProps.multiline && styles.multiline, { minHeight }]}
           {...inputProps}
         />
         {unit !== undefined && <Caption style={styles.unit}>{unit}</Caption>}
@@ -46,7 +53,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: 48,
+
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
     fontFamily: fontFamilies.medium,
@@ -56,6 +63,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 120, textAlignVertical: 'top', fontFamily: fontFamilies.regular },
+  multiline: { textAlignVertical: 'top', fontFamily: fontFamilies.regular },
   unit: { paddingRight: 14 },
 }));

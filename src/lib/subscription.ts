@@ -1,0 +1,19 @@
+export type Unsubscribe = () => void;
+
+export type Emitter<Event> = {
+  addListener: (listener: (event: Event) => void) => Unsubscribe;
+  emitEvent: (event: Event) => void;
+  getListenerCount: () => number;
+};
+
+export function createEmitter<Event = void>(): Emitter<Event> {
+  const listeners = new Set<(event: Event) => void>();
+  return {
+    addListener(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    emitEvent: (event) => [...listeners].forEach((listener) => listener(event)),
+    getListenerCount: () => listeners.size,
+  };
+}
