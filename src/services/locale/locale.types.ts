@@ -1,0 +1,3 @@
+import type { Locale } from '@/lib/format/formatter';
+
+export type LocaleSource = { getLocale: () => Locale };
