@@ -1,0 +1,78 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { readChargeRecords, writeChargeRecords } from '@/database/charge.repository';
+import { createChargeModel } from '@/domain/battery/chargeModel';
+import { carryRecordForward, type ChargeRecord } from '@/domain/battery/chargeRecord';
+import type { Gear } from '@/domain/gear/gear.schema';
+import { getPowerSystem } from '@/domain/power/powerSystem';
+import { buildSolarTimeline } from '@/domain/sun/solarTimeline';
+import { getLocalDate } from '@/domain/time/localTime';
+import { findForecast } from '@/domain/weather/forecastCache';
+import { createWeatherLookup } from '@/domain/weather/weatherLookup';
+import { createSerialQueue } from '@/lib/serialQueue';
+import type { ChargingStore } from './charging.store';
+import type { ClockStore } from './clock.store';
+import { findCurrentSpot, type SpotStores } from './currentSpot';
+import type { StoreDependencies } from './store.types';
+import type { WeatherStore } from './weather.store';
+
+type ChargeState = {
+  records: ChargeRecord[];
+  loadState: () => Promise<void>;
+  saveReadings: (socByBatteryId: Record<string, number>, timeMs: number) => Promise<void>;
+  /** Projects each record to now under `gear`, so that a gear change affects only later time. */
+  checkpointRecords: (gear: Gear) => Promise<void>;
+};
+
+export type ChargeStore = StoreApi<ChargeState>;
+
+export function createChargeStore(
+  { database }: StoreDependencies,
+  stores: SpotStores & { clock: ClockStore; weather: WeatherStore; charging: ChargingStore },
+): ChargeStore {
+  const enqueueTask = createSerialQueue();
+
+  function projectRecords(records: ChargeRecord[], gear: Gear): ChargeRecord[] {
+    const spot = findCurrentSpot(stores);
+    if (!spot || records.length === 0) return [];
+    const nowMs = stores.clock.getState().syncClock();
+    const forecast = findForecast(stores.weather.getState().forecasts, spot, nowMs);
+    const { cloudOverride } = stores.settings.getState().settings;
+    const getWeather = createWeatherLookup(spot, forecast, cloudOverride);
+    const { slices } = buildSolarTimeline(getLocalDate(nowMs, spot.tz), 1, spot, getWeather);
+    const model = createChargeModel(
+      getPowerSystem(gear),
+      slices,
+      stores.charging.getState().runs,
+      nowMs,
+    );
+    return records.map((record) => carryRecordForward(record, model, nowMs));
+  }
+
+  return createStore<ChargeState>((set, get) => {
+    async function saveRecords(records: ChargeRecord[]): Promise<void> {
+      if (records.length === 0) return;
+      await database.runTransaction((sql) => writeChargeRecords(sql, records));
+      const savedIds = records.map((record) => record.batteryId);
+      const otherRecords = get().records.filter((record) => !savedIds.includes(record.batteryId));
+      set({ records: [...otherRecords, ...records] });
+    }
+
+    return {
+      records: [],
+      async loadState() {
+        set({ records: await database.runTransaction(readChargeRecords) });
+      },
+      saveReadings(socByBatteryId, timeMs) {
+        const records = Object.entries(socByBatteryId).map(([batteryId, soc]) => ({
+          batteryId,
+          soc,
+          socAtMs: timeMs,
+          readAtMs: timeMs,
+        }));
+        return enqueueTask(() => saveRecords(records));
+      },
+      checkpointRecords: (gear) =>
+        enqueueTask(() => saveRecords(projectRecords(get().records, gear))),
+    };
+  });
+}
