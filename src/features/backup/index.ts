@@ -1,0 +1,3 @@
+export { BackupSection } from './components/BackupSection';
+export { ImportSheet } from './components/ImportSheet';
+export { useBackupImport } from './hooks/useBackupImport';
