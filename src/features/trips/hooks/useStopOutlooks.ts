@@ -1,0 +1,55 @@
+import { useDeferredValue } from 'react';
+import { shallow } from 'zustand/shallow';
+import type { Gear } from '@/domain/gear/gear.schema';
+import { getPowerSystem } from '@/domain/power/powerSystem';
+import type { CloudOverride, WindowChoice } from '@/domain/settings/settings.schema';
+import { getStopOutlook, type StopOutlook } from '@/domain/trips/stopOutlook';
+import type { Stop } from '@/domain/trips/trip.schema';
+import type { Forecast } from '@/domain/weather/forecast';
+import { findNearestForecast } from '@/domain/weather/forecastCache';
+import { createWeatherLookup } from '@/domain/weather/weatherLookup';
+import { useSetting } from '@/hooks/useSetting';
+import { useValidForecasts } from '@/hooks/useValidForecasts';
+import { useGearStore } from '@/stores/context';
+
+type OutlookInputs = {
+  gear: Gear;
+  forecast: Forecast | null;
+  cloudOverride: CloudOverride | null;
+  windowChoice: WindowChoice;
+};
+
+/** One forecast arriving recomputes one stop, and opening a stop from its trip recomputes none. */
+const outlookCache = new WeakMap<Stop, { inputs: OutlookInputs; outlook: StopOutlook }>();
+
+function getCachedOutlook(stop: Stop, inputs: OutlookInputs): StopOutlook {
+  const cached = outlookCache.get(stop);
+  if (cached && shallow(cached.inputs, inputs)) return cached.outlook;
+  const getWeather = createWeatherLookup(stop, inputs.forecast, inputs.cloudOverride);
+  const outlook = getStopOutlook(
+    stop,
+    getWeather,
+    getPowerSystem(inputs.gear),
+    inputs.windowChoice,
+  );
+  outlookCache.set(stop, { inputs, outlook });
+  return outlook;
+}
+
+/** Returns null on the first render, so that a long trip's screen opens before it is computed. */
+export function useStopOutlooks(itinerary: Stop[]): StopOutlook[] | null {
+  const gear = useGearStore((state) => state.gear);
+  const cloudOverride = useSetting('cloudOverride');
+  const windowChoice = useSetting('windowChoice');
+  const forecasts = useValidForecasts();
+  const stops = useDeferredValue<Stop[] | null>(itinerary, null);
+  if (!stops) return null;
+  return stops.map((stop) =>
+    getCachedOutlook(stop, {
+      gear,
+      cloudOverride,
+      windowChoice,
+      forecast: findNearestForecast(forecasts, stop),
+    }),
+  );
+}
