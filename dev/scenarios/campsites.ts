@@ -14,6 +14,12 @@ export const MUNGERANNIE: Campsite = {
   lon: 138.66,
   tz: 'Australia/Adelaide',
 };
+export const CLAYTON: Campsite = {
+  name: 'Clayton',
+  lat: -29.28,
+  lon: 138.38,
+  tz: 'Australia/Adelaide',
+};
 export const MARREE: Campsite = {
   name: 'Marree',
   lat: -29.65,

@@ -1,6 +1,6 @@
 import type { StopRecord, Trip } from '@/domain/trips/trip.schema';
 import { createSerialId } from '../fakes/ids.fake';
-import { BIRDSVILLE, MARREE, MUNGERANNIE, WINDORAH, type Campsite } from './campsites';
+import { BIRDSVILLE, CLAYTON, MARREE, MUNGERANNIE, WINDORAH, type Campsite } from './campsites';
 
 type StopPlan = Campsite & Pick<StopRecord, 'arrive' | 'depart'> & { notes?: string };
 
@@ -35,6 +35,7 @@ export const BIRDSVILLE_TRACK = createTripRecords(
       notes: 'Gums shade the river side after 3 pm.',
     },
     { ...MUNGERANNIE, arrive: '2027-07-03', depart: '2027-07-07' },
+    { ...CLAYTON, arrive: '2027-07-07', depart: '2027-07-18' },
     { ...MARREE, arrive: '2027-07-18', depart: '2027-07-20' },
   ],
 );

@@ -1,6 +1,6 @@
 import { toast, Toasts } from '@backpackapp-io/react-native-toast';
 import type { ReactElement } from 'react';
-import { radii, typography, useTheme } from './theme';
+import { MIN_TOUCH_SIZE, radii, typography, useTheme } from './theme';
 
 const TOAST_DURATION_MS = 4000;
 
@@ -28,6 +28,8 @@ export function ToastHost(): ReactElement {
   return (
     <Toasts
       preventScreenReaderFromHiding
+      // Clears the header, so that a toast never covers the back button.
+      extraInsets={{ top: MIN_TOUCH_SIZE }}
       defaultStyle={{
         pressable: { backgroundColor: colors.textPrimary, borderRadius: radii.control },
         text: { ...typography.bodyStrong, color: colors.background },

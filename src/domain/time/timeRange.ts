@@ -23,6 +23,11 @@ export function getOverlapHours(a: TimeRange, b: TimeRange): number {
   return Math.max(0, Math.min(a.endMs, b.endMs) - Math.max(a.startMs, b.startMs)) / MS_PER_HOUR;
 }
 
+/** Returns the one of the consecutive, non-empty `ranges` that holds `timeMs`, or the nearest. */
+export function getRangeAt<Item extends TimeRange>(ranges: readonly Item[], timeMs: number): Item {
+  return ranges.findLast((range) => range.startMs <= timeMs) ?? ranges[0];
+}
+
 export function filterOverlapping<Item extends TimeRange>(
   items: readonly Item[],
   range: TimeRange,

@@ -5,9 +5,9 @@ import type { WindowChoice } from '../settings/settings.schema';
 import { toOvercastSlices } from '../sun/overcast';
 import { getMeanSkyCondition } from '../sun/sliceSummary';
 import { buildSolarDays, type SolarSlice } from '../sun/solarDay';
+import { countDaysBetween, getLocalDate, type LocalDate } from '../time/localTime';
 import type { SkyCondition } from '../weather/skyCondition';
 import type { WeatherLookup } from '../weather/weatherLookup';
-import { countNights } from './stopDates';
 import type { Stop } from './trip.schema';
 
 /** `overcastWh` accompanies a clear-sky estimate, and is otherwise null. */
@@ -15,7 +15,7 @@ type StopDay = DayOutlook & { overcastWh: number | null };
 
 export type StopOutlook = {
   stop: Stop;
-  /** Arrival to departure, inclusive, in the stop's time zone. */
+  /** The first date to departure, inclusive, in the stop's time zone. */
   days: StopDay[];
   slices: SolarSlice[];
   /** null without panels. */
@@ -27,13 +27,26 @@ export type StopOutlook = {
   hasForecast: boolean;
 };
 
+/** Returns today while the stop is under way, so that its outlook omits the days that have passed. */
+export function getFirstOutlookDate({ arrive, depart, tz }: Stop, nowMs: number): LocalDate {
+  const today = getLocalDate(nowMs, tz);
+  if (today < arrive) return arrive;
+  return today < depart ? today : depart;
+}
+
 export function getStopOutlook(
   stop: Stop,
+  firstDate: LocalDate,
   getWeather: WeatherLookup,
   system: PowerSystem,
   windowChoice: WindowChoice,
 ): StopOutlook {
-  const solarDays = buildSolarDays(stop.arrive, countNights(stop) + 1, stop, getWeather);
+  const solarDays = buildSolarDays(
+    firstDate,
+    countDaysBetween(firstDate, stop.depart) + 1,
+    stop,
+    getWeather,
+  );
   const days = solarDays.map((day): StopDay => {
     const outlook = getDayOutlook(system, day, { ...windowChoice, mode: 'optimal' });
     const overcastWh = outlook.isClearSkyEstimate

@@ -11,26 +11,27 @@ export type StopCharge = { points: ChargePoint[]; lowestSoc: number; isLow: bool
 
 /**
  * Carries the charge from stop to stop with the panels out and flat; time between stops counts
- * load only. It starts from `presentCharge`, or from 100% at the first stop. The result has one
- * entry per stop, which is null for a stop that ended before `presentCharge`.
+ * load only. It starts now from `presentSoc`, or from 100% at the first remaining stop. The
+ * result has one entry per stop, which is null for a stop that has ended.
  */
 export function projectTripCharge(
   outlooks: readonly StopOutlook[],
   presentSystem: BatterySystem,
-  presentCharge: ChargePoint | null,
+  nowMs: number,
+  presentSoc: number | null,
 ): (StopCharge | null)[] {
   const system = deployPanels(presentSystem);
   const loadPctPerDay = (sumBy(system.loads, getDailyLoadWh) / system.bank.capacityWh) * 100;
   const charges: (StopCharge | null)[] = [];
-  let lastPoint = presentCharge;
+  let lastPoint = presentSoc === null ? null : { timeMs: nowMs, soc: presentSoc };
 
   for (const { stop, slices } of outlooks) {
     const range = getStopRange(stop);
-    if (presentCharge && range.endMs <= presentCharge.timeMs) {
+    if (range.endMs <= nowMs) {
       charges.push(null);
       continue;
     }
-    lastPoint ??= { timeMs: range.startMs, soc: 100 };
+    lastPoint ??= { timeMs: Math.max(nowMs, range.startMs), soc: 100 };
     const startMs = Math.max(range.startMs, lastPoint.timeMs);
     const travelDays = (startMs - lastPoint.timeMs) / MS_PER_DAY;
     const arrivalSoc = Math.max(0, lastPoint.soc - loadPctPerDay * travelDays);

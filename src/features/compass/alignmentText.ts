@@ -15,6 +15,14 @@ export const INTERFERENCE_ADVICE =
 
 type Instruction = { title: string; subtitle: string };
 
+/** Beyond this tilt the camera or screen faces the ground, and its azimuth is unstable. */
+const FACE_DOWN_TILT_DEG = 135;
+
+const FACE_DOWN_INSTRUCTIONS: Record<AlignmentMode, Instruction> = {
+  camera: { title: 'Raise the phone', subtitle: 'Point the camera at the sky' },
+  panel: { title: 'Turn the phone over', subtitle: 'Lay it face up on the panel' },
+};
+
 export function formatTurn(turnDeg: number): string {
   return `${turnDeg > 0 ? 'right' : 'left'} ${formatAngle(Math.abs(turnDeg))}`;
 }
@@ -49,6 +57,8 @@ export function getAlignmentInstruction(
         mode === 'panel' ? 'Your panel is on target' : 'Face your panel the way the camera points',
     };
   }
+
+  if (aim.tiltDeg > FACE_DOWN_TILT_DEG) return FACE_DOWN_INSTRUCTIONS[mode];
 
   const error = getAlignmentError(aim, target);
   const correction = getNextCorrection(aim, error);

@@ -1,7 +1,6 @@
 import type { GearCollection, GearItem } from '@/domain/gear/gearCollections';
 import { getDailyLoadWh } from '@/domain/power/loadProfile';
 import type { Formatter } from '@/lib/format/formatter';
-import { CHEMISTRY_LABELS } from '@/lib/format/gearText';
 import { joinDetails } from '@/lib/format/listText';
 import type { Tone } from '@/lib/theme';
 import type { IconName } from '@/shared/components/Icon';
@@ -37,7 +36,7 @@ export const COLLECTION_PRESENTATION: Record<GearCollection, CollectionPresentat
     title: 'Camp gear',
     addLabel: 'Add camp gear',
     noun: 'camp gear',
-    examples: 'Fridge, lights, anything that uses power',
+    examples: 'Fridge, lights, laptop and more',
     icon: 'snow-outline',
     tone: 'info',
   },
@@ -67,11 +66,7 @@ export function describeGearItem(item: GearItem, formatter: Formatter): string {
     );
   }
   if ('capacityAh' in item) {
-    return joinDetails(
-      `${formatExactNumber(item.capacityAh)} Ah`,
-      `${item.nominalV} V`,
-      CHEMISTRY_LABELS[item.chemistry],
-    );
+    return joinDetails(`${formatExactNumber(item.capacityAh)} Ah`, `${item.nominalV} V`);
   }
   if ('ratedA' in item) return `Up to ${formatExactNumber(item.ratedA)} A`;
   const schedule = item.startHour === null ? '' : ` from ${formatHourLabel(item.startHour * 60)}`;

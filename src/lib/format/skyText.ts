@@ -13,7 +13,7 @@ export const SKY_ICONS = {
   clear: 'sunny-outline',
   partlyCloudy: 'partly-sunny-outline',
   mostlyCloudy: 'cloud-outline',
-  overcast: 'cloud',
+  overcast: 'cloudy-outline',
 } as const;
 
 /** Names a period's sky, or its lack of a forecast; null when the sun does not rise. */

@@ -20,6 +20,7 @@ export function AimPlanRow({ plans }: { plans: AimPlan[] }): ReactElement {
   return (
     <ListRow
       icon="trending-up-outline"
+      tone="solid"
       title="Aiming plan"
       subtitle={describePlans()}
       onPress={() => navigation.navigate('AimPlan')}

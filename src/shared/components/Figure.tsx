@@ -1,32 +1,36 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { fontFamilies, type ColorName } from '@/lib/theme';
+import { StyleSheet, View } from 'react-native';
+import { fontFamilies, spacing, type ColorName } from '@/lib/theme';
 import { AppText } from './AppText';
+
+const UNIT_VARIANTS = { headline: 'cardTitle', metric: 'caption' } as const;
 
 type Props = {
   /** The formatted value; null renders a dash without the unit. */
   value: string | null;
   unit?: string;
-  variant?: 'headline' | 'metric';
+  variant?: keyof typeof UNIT_VARIANTS;
   color?: ColorName;
 };
 
 /** A value followed by its smaller unit. */
 export function Figure({ value, unit, variant = 'metric', color }: Props): ReactElement {
   return (
-    <AppText variant={variant} color={color} isTabular>
-      {value ?? '–'}
+    <View style={styles.figure}>
+      <AppText variant={variant} color={color} isTabular style={styles.value}>
+        {value ?? '–'}
+      </AppText>
       {value !== null && unit !== undefined && (
-        <AppText variant={variant} color="textSecondary" style={[styles.unit, styles[variant]]}>
-          {` ${unit}`}
+        <AppText variant={UNIT_VARIANTS[variant]} color="textSecondary" style={styles.unit}>
+          {unit}
         </AppText>
       )}
-    </AppText>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  unit: { fontFamily: fontFamilies.semiBold, letterSpacing: -0.2 },
-  headline: { fontSize: 18 },
-  metric: { fontSize: 13 },
+  figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
+  value: { flexShrink: 1 },
+  unit: { flexShrink: 1, fontFamily: fontFamilies.semiBold },
 });

@@ -58,6 +58,7 @@ export function WindowCard({ outlook, nextWindow }: Props): ReactElement {
         {nextWindow && nextWindow !== window && (
           <ListRow
             icon="time-outline"
+            tone="solid"
             title={`${nextWindow.startMs < day.endMs ? 'Best left' : 'Tomorrow'}: ${formatTimeRange(nextWindow, day.tz)}`}
             subtitle={describeWindow(nextWindow)}
             onPress={() =>
@@ -71,6 +72,7 @@ export function WindowCard({ outlook, nextWindow }: Props): ReactElement {
         {outlook.energyWh === null ? (
           <ListRow
             icon="grid-outline"
+            tone="solid"
             title="Add a panel"
             subtitle="See the energy each window gives"
             onPress={() => navigation.navigate('GearForm', { collection: 'panels' })}

@@ -14,6 +14,7 @@ import { Headline } from '@/shared/components/Headline';
 import { ListCard } from '@/shared/components/ListCard';
 import { SectionTitle } from '@/shared/components/SectionTitle';
 import { AimStepList } from './AimStepList';
+import { PlanOutputChart } from './PlanOutputChart';
 
 export function AimPlanComparison({ plans }: { plans: AimPlan[] }): ReactElement {
   const { formatEnergy, formatSignedNumber } = useFormatter();
@@ -48,6 +49,7 @@ export function AimPlanComparison({ plans }: { plans: AimPlan[] }): ReactElement
             isClearSkyEstimate && CLEAR_SKY_LABEL,
           )}
         />
+        <PlanOutputChart steps={selectedPlan.steps} />
         <AimStepList steps={selectedPlan.steps} />
       </Card>
       <SectionTitle title="Compare plans" />

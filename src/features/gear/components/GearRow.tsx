@@ -41,9 +41,12 @@ export function GearRow({ collection, item }: Props): ReactElement {
       {...rowProps}
       tone={item.enabled ? COLLECTION_PRESENTATION[collection].tone : 'neutral'}
       subtitle={joinLines(
-        joinDetails(!item.enabled && 'Off', describeGearItem(item, formatter)),
-        battery &&
-          joinDetails(formatBrandAndModel(battery), liveSoc !== undefined && `${liveSoc}% live`),
+        joinDetails(
+          !item.enabled && 'Off',
+          describeGearItem(item, formatter),
+          liveSoc !== undefined && `${liveSoc}% live`,
+        ),
+        battery && formatBrandAndModel(battery),
       )}
       isOn={item.enabled}
       onChange={(isOn) => changeGear((gear) => setGearEnabled(gear, collection, item.id, isOn))}

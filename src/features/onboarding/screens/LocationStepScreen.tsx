@@ -26,9 +26,7 @@ export function LocationStepScreen(): ReactElement {
             label="Enter coordinates"
             onPress={() => setIsEnteringCoordinates(true)}
           />
-          {!failure && (
-            <Button variant="plain" label="Restore from a backup" onPress={backupImport.pickFile} />
-          )}
+          <Button variant="plain" label="Restore from a backup" onPress={backupImport.pickFile} />
         </>
       }
     >

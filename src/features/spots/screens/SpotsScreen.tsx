@@ -57,6 +57,7 @@ export function SpotsScreen({ navigation }: StackScreenProps<'Spots'>): ReactEle
           <CardRows>
             <ListRow
               icon="bookmark-outline"
+              tone="solid"
               title="Save this spot"
               subtitle="Name it, or change its time zone"
               onPress={() => navigation.navigate('SpotForm', { isCurrentPosition: true })}

@@ -15,13 +15,10 @@ import {
   useChartWidth,
 } from '@/shared/components/charts/chartGeometry';
 import { ChartLegend } from '@/shared/components/charts/ChartLegend';
-import {
-  createSlicePath,
-  IrradiancePlot,
-  type IrradianceSeries,
-} from '@/shared/components/charts/IrradiancePlot';
+import { IrradiancePlot, type IrradianceSeries } from '@/shared/components/charts/IrradiancePlot';
 import { summarizeIrradiance } from '@/shared/components/charts/irradianceSummary';
 import { RangeBands } from '@/shared/components/charts/RangeBands';
+import { createSliceLine } from '@/shared/components/charts/slicePaths';
 import { ValueAxis } from '@/shared/components/charts/ValueAxis';
 
 const HEIGHT = 250;
@@ -73,7 +70,7 @@ export function SunPathChart({ series, peakRanges, tz, onScrub }: Props): ReactE
         />
         <IrradiancePlot {...series} xScale={xScale} yScale={yScale} />
         <Path
-          d={createSlicePath(slices, xScale, (slice) => yScale(getScaledAltitude(slice)))}
+          d={createSliceLine(slices, xScale, (slice) => yScale(getScaledAltitude(slice)))}
           fill="none"
           stroke={colors.info}
           strokeWidth={1.5}

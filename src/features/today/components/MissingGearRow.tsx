@@ -7,7 +7,7 @@ const PROMPTS = {
   panels: {
     noun: 'a panel',
     icon: 'grid-outline',
-    tone: 'accent',
+    tone: 'solid',
     subtitle: 'See what you make today',
   },
   batteries: {

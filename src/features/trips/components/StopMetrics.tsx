@@ -12,7 +12,7 @@ export function StopMetrics({ view }: { view: StopView }): ReactElement {
     <>
       <MetricRow>
         <Metric
-          label={isClearSkyEstimate ? 'On a clear day' : 'Solar a day'}
+          label={isClearSkyEstimate ? 'A day, if clear' : 'Solar a day'}
           value={meanDailyWh === null ? null : formatNumber(meanDailyWh)}
           unit="Wh"
         />

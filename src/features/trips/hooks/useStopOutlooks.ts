@@ -3,16 +3,19 @@ import { shallow } from 'zustand/shallow';
 import type { Gear } from '@/domain/gear/gear.schema';
 import { getPowerSystem } from '@/domain/power/powerSystem';
 import type { CloudOverride, WindowChoice } from '@/domain/settings/settings.schema';
-import { getStopOutlook, type StopOutlook } from '@/domain/trips/stopOutlook';
+import type { LocalDate } from '@/domain/time/localTime';
+import { getFirstOutlookDate, getStopOutlook, type StopOutlook } from '@/domain/trips/stopOutlook';
 import type { Stop } from '@/domain/trips/trip.schema';
 import type { Forecast } from '@/domain/weather/forecast';
 import { findNearestForecast } from '@/domain/weather/forecastCache';
 import { createWeatherLookup } from '@/domain/weather/weatherLookup';
+import { useNow } from '@/hooks/useNow';
 import { useSetting } from '@/hooks/useSetting';
 import { useValidForecasts } from '@/hooks/useValidForecasts';
 import { useGearStore } from '@/stores/context';
 
 type OutlookInputs = {
+  firstDate: LocalDate;
   gear: Gear;
   forecast: Forecast | null;
   cloudOverride: CloudOverride | null;
@@ -28,6 +31,7 @@ function getCachedOutlook(stop: Stop, inputs: OutlookInputs): StopOutlook {
   const getWeather = createWeatherLookup(stop, inputs.forecast, inputs.cloudOverride);
   const outlook = getStopOutlook(
     stop,
+    inputs.firstDate,
     getWeather,
     getPowerSystem(inputs.gear),
     inputs.windowChoice,
@@ -41,11 +45,13 @@ export function useStopOutlooks(itinerary: Stop[]): StopOutlook[] | null {
   const gear = useGearStore((state) => state.gear);
   const cloudOverride = useSetting('cloudOverride');
   const windowChoice = useSetting('windowChoice');
+  const nowMs = useNow();
   const forecasts = useValidForecasts();
   const stops = useDeferredValue<Stop[] | null>(itinerary, null);
   if (!stops) return null;
   return stops.map((stop) =>
     getCachedOutlook(stop, {
+      firstDate: getFirstOutlookDate(stop, nowMs),
       gear,
       cloudOverride,
       windowChoice,

@@ -33,9 +33,9 @@ export function useTripOutlook(tripId: string): TripOutlook | null {
 
   const isUnderWay =
     status === 'active' && itinerary.some(({ arrive, tz }) => arrive <= getLocalDate(nowMs, tz));
-  const presentCharge = isUnderWay && projection ? projection.start : null;
+  const presentSoc = isUnderWay && projection ? projection.start.soc : null;
   const currentStop = isUnderWay ? findTodaysStop(itinerary, nowMs) : undefined;
-  const charges = hasBattery(system) ? projectTripCharge(outlooks, system, presentCharge) : [];
+  const charges = hasBattery(system) ? projectTripCharge(outlooks, system, nowMs, presentSoc) : [];
 
   function getTiming(stop: Stop): StopView['timing'] {
     if (stop.id === currentStop?.id) return 'current';
@@ -48,6 +48,6 @@ export function useTripOutlook(tripId: string): TripOutlook | null {
       timing: getTiming(outlook.stop),
       charge: charges.at(index) ?? null,
     })),
-    presentSoc: presentCharge?.soc ?? null,
+    presentSoc,
   };
 }

@@ -5,11 +5,11 @@ import { artworkColors } from '@/lib/theme';
 type Placement = { x: number; y: number; scale?: number };
 
 const STARS = [
-  { cx: 46, cy: 52, r: 1.2 },
-  { cx: 74, cy: 24, r: 1.6 },
-  { cx: 102, cy: 46, r: 1.3 },
-  { cx: 186, cy: 16, r: 1.6 },
-  { cx: 180, cy: 70, r: 1.1 },
+  { cx: 110, cy: 34, r: 1.3 },
+  { cx: 106, cy: 58, r: 1 },
+  { cx: 152, cy: 22, r: 1.1 },
+  { cx: 163, cy: 38, r: 1.6 },
+  { cx: 168, cy: 62, r: 1 },
 ];
 
 export function SunShape({ x, y, scale = 1 }: Placement): ReactElement {
@@ -56,7 +56,9 @@ export function CloudShape({
 export function NightSkyShape(): ReactElement {
   return (
     <G fill={artworkColors.moon}>
-      <Path d="M143 12a26 26 0 1 0 27 36a23 23 0 0 1-27-36z" />
+      <Circle cx={138} cy={50} r={49} fill={artworkColors.cellLight} opacity={0.16} />
+      <Circle cx={138} cy={50} r={40} fill={artworkColors.casing} />
+      <Path d="M136 27a21 21 0 1 0 22 29a19 19 0 0 1-22-29z" />
       {STARS.map((star) => (
         <Circle key={star.cx} {...star} />
       ))}

@@ -16,6 +16,7 @@ import { ChartLabel } from './ChartLabel';
 import { RangeBands } from './RangeBands';
 import { ValueAxis } from './ValueAxis';
 
+const LABEL_CLEARANCE = 20;
 const SIZES = { compact: { height: 100, left: 5 }, large: { height: 200, left: 40 } };
 
 type Props = {
@@ -54,6 +55,7 @@ export function ChargeChart({
   const getX = (point: ChargePoint): number => xScale(point.timeMs);
   const getY = (point: ChargePoint): number => yScale(point.soc);
   const warningY = yScale(warningSoc);
+  const isCurveOverLabel = getY(start) > warningY - LABEL_CLEARANCE && getY(start) <= warningY;
   const summary = `Charge chart, from ${formatNumber(start.soc)}% to ${formatNumber(end.soc)}%. The lowest is ${formatNumber(lowestSoc)}%.`;
 
   function getReadout(timeMs: number): string {
@@ -73,7 +75,7 @@ export function ChargeChart({
         <ValueAxis
           xScale={xScale}
           yScale={yScale}
-          values={[0, 50, 100]}
+          values={[0, warningSoc, (warningSoc + 100) / 2, 100]}
           formatLeftLabel={(soc) => `${soc}%`}
         />
       )}
@@ -103,12 +105,11 @@ export function ChargeChart({
         strokeLinejoin="round"
       />
       <Circle cx={getX(start)} cy={getY(start)} r={5} fill={color} />
-      <ChartLabel
-        x={left + 8}
-        y={Math.abs(start.soc - warningSoc - 12) < 16 ? warningY + 12 : warningY - 5}
-      >
-        {`${warningSoc}% limit`}
-      </ChartLabel>
+      {size === 'compact' && (
+        <ChartLabel x={left + 8} y={isCurveOverLabel ? warningY + 12 : warningY - 5}>
+          {`${warningSoc}% limit`}
+        </ChartLabel>
+      )}
       <BottomAxis
         ticks={ticks.map(({ timeMs, label }) => ({ x: xScale(timeMs), label }))}
         plotBottom={plotBottom}

@@ -1,18 +1,12 @@
-import { area, curveMonotoneX, line } from 'd3-shape';
 import { useId, type ReactElement } from 'react';
 import { Circle, ClipPath, Defs, G, Line, Path, Rect } from 'react-native-svg';
 import type { SolarSlice } from '@/domain/sun/solarDay';
-import {
-  containsTime,
-  getDurationMs,
-  getMidpointMs,
-  MS_PER_HOUR,
-  type TimeRange,
-} from '@/domain/time/timeRange';
-import { useFormatter } from '@/lib/format/useFormatter';
+import type { TimeRange } from '@/domain/time/timeRange';
 import { useTheme } from '@/lib/theme';
-import { BottomAxis } from './BottomAxis';
 import type { Scale } from './chartGeometry';
+import { ChartLabel } from './ChartLabel';
+import { HourAxis } from './HourAxis';
+import { createSliceArea, createSliceLine } from './slicePaths';
 
 export type IrradianceSeries = {
   /** The slices that overlap `range`. */
@@ -25,18 +19,6 @@ export type IrradianceSeries = {
 
 type Props = IrradianceSeries & { xScale: Scale; yScale: Scale };
 
-/** Returns the SVG path through each slice's midpoint at the height that `getY` gives. */
-export function createSlicePath(
-  slices: readonly SolarSlice[],
-  xScale: Scale,
-  getY: (slice: SolarSlice) => number,
-): string {
-  return (
-    line((slice: SolarSlice) => xScale(getMidpointMs(slice)), getY).curve(curveMonotoneX)(slices) ??
-    ''
-  );
-}
-
 /** The irradiance curve with its clear-sky limit, window, marker and hour labels. */
 export function IrradiancePlot({
   slices,
@@ -47,19 +29,11 @@ export function IrradiancePlot({
   yScale,
 }: Props): ReactElement {
   const { colors } = useTheme();
-  const { formatHourLabel } = useFormatter();
   const clipId = useId();
   const [left, right] = xScale.range();
   const plotBottom = yScale(0);
   const getY = (slice: SolarSlice): number => yScale(slice.irradianceWPerM2);
-  const areaPath =
-    area((slice: SolarSlice) => xScale(getMidpointMs(slice)), plotBottom, getY).curve(
-      curveMonotoneX,
-    )(slices) ?? '';
-  const tickMinutes = getDurationMs(range) > 15 * MS_PER_HOUR ? 360 : 180;
-  const ticks = slices
-    .filter((slice) => slice.minuteOfDay % tickMinutes === 0 && containsTime(range, slice.startMs))
-    .map((slice) => ({ x: xScale(slice.startMs), label: formatHourLabel(slice.minuteOfDay) }));
+  const areaPath = createSliceArea(slices, xScale, getY, plotBottom);
 
   return (
     <G>
@@ -80,13 +54,13 @@ export function IrradiancePlot({
         />
       )}
       <Path
-        d={createSlicePath(slices, xScale, (slice) => yScale(slice.clearSkyWPerM2))}
+        d={createSliceLine(slices, xScale, (slice) => yScale(slice.clearSkyWPerM2))}
         fill="none"
         stroke={colors.other}
         strokeDasharray="3 4"
       />
       <Path
-        d={createSlicePath(slices, xScale, getY)}
+        d={createSliceLine(slices, xScale, getY)}
         fill="none"
         stroke={colors.chartStroke}
         strokeWidth={2.5}
@@ -109,7 +83,12 @@ export function IrradiancePlot({
           />
         </G>
       )}
-      <BottomAxis ticks={ticks} plotBottom={plotBottom} />
+      {slices.every((slice) => slice.irradianceWPerM2 === 0) && (
+        <ChartLabel x={(left + right) / 2} y={plotBottom / 2} textAnchor="middle">
+          The sun stays below the horizon
+        </ChartLabel>
+      )}
+      <HourAxis slices={slices} xScale={xScale} plotBottom={plotBottom} />
     </G>
   );
 }

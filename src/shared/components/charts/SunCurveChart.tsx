@@ -1,6 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 import type { ReactElement } from 'react';
-import { filterOverlapping } from '@/domain/time/timeRange';
+import { filterOverlapping, getRangeAt } from '@/domain/time/timeRange';
 import { useFormatter } from '@/lib/format/useFormatter';
 import { ChartFrame } from './ChartFrame';
 import { AXIS_HEIGHT, createTimeScale, useChartWidth } from './chartGeometry';
@@ -24,7 +24,7 @@ export function SunCurveChart({ tz, height = 108, ...props }: Props): ReactEleme
   const yScale = scaleLinear([0, maxWPerM2], [height - AXIS_HEIGHT, MARKER_MARGIN]);
 
   function getReadout(timeMs: number): string {
-    const slice = slices.findLast(({ startMs }) => startMs <= timeMs) ?? slices[0];
+    const slice = getRangeAt(slices, timeMs);
     return `${formatter.formatTime(slice.startMs, tz)} · ${formatter.formatNumber(slice.irradianceWPerM2)} W/m²`;
   }
 

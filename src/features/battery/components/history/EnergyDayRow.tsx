@@ -21,7 +21,7 @@ type Props = { day: EnergyDay; isFirst: boolean; isLast: boolean };
 export function EnergyDayRow({ day, isFirst, isLast }: Props): ReactElement {
   const styles = useStyles();
   const navigation = useStackNavigation();
-  const { formatEnergy } = useFormatter();
+  const { formatEnergy, formatSignedNumber } = useFormatter();
   const title = useDayTitle(day.date);
   const sourceEntries = listCreditedSources(day).map((source) => ({
     label: `${SOURCE_LABELS[source]} ${formatEnergy(getSourceWh(day, source))}`,
@@ -35,20 +35,22 @@ export function EnergyDayRow({ day, isFirst, isLast }: Props): ReactElement {
         onPress={() => navigation.navigate('EnergyDay', { date: day.date })}
         style={styles.row}
       >
-        <View style={styles.details}>
-          <View style={styles.titleRow}>
-            <AppText variant="bodyStrong">{title}</AppText>
-            <PartialDayBadge day={day} />
+        <View style={styles.summary}>
+          <View style={styles.details}>
+            <View style={styles.titleRow}>
+              <AppText variant="bodyStrong">{title}</AppText>
+              <PartialDayBadge day={day} />
+            </View>
+            <ChartLegend entries={sourceEntries} />
           </View>
-          <ChartLegend entries={sourceEntries} />
-          <Caption numberOfLines={1}>{joinDetails(day.rigName, day.gearTags.join(', '))}</Caption>
+          <View style={styles.totals}>
+            <AppText variant="bodyStrong" color="success">
+              {formatSignedNumber(getChargeWh(day))} Wh
+            </AppText>
+            <Caption color="info">{formatEnergy(-day.drawWh)}</Caption>
+          </View>
         </View>
-        <View style={styles.totals}>
-          <AppText variant="bodyStrong" color="success">
-            +{formatEnergy(getChargeWh(day))}
-          </AppText>
-          <Caption color="info">−{formatEnergy(day.drawWh)}</Caption>
-        </View>
+        <Caption numberOfLines={3}>{joinDetails(day.rigName, day.gearTags.join(', '))}</Caption>
       </Touchable>
     </View>
   );
@@ -58,7 +60,8 @@ const useStyles = createStylesHook(({ colors }) => ({
   cell: { paddingHorizontal: spacing.lg, backgroundColor: colors.surface },
   firstCell: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   lastCell: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
-  row: { flexDirection: 'row', gap: spacing.sm, paddingVertical: 14 },
+  row: { gap: spacing.xs, paddingVertical: 14 },
+  summary: { flexDirection: 'row', gap: spacing.sm },
   details: { flex: 1, gap: spacing.xs },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   totals: { alignItems: 'flex-end', gap: spacing.xs },

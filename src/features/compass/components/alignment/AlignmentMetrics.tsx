@@ -7,10 +7,12 @@ import { MetricRow } from '@/shared/components/MetricRow';
 import type { Alignment } from '../../alignment.types';
 
 export function AlignmentMetrics({ readout, target }: Alignment): ReactElement {
-  const direction = useStore(readout, ({ aim }) =>
-    aim && !isNearlyFlat(aim) ? formatBearing(aim.azimuthDeg) : null,
+  // No panel faces below the horizon.
+  const aim = useStore(readout, (state) =>
+    state.aim && state.aim.tiltDeg <= 90 ? state.aim : null,
   );
-  const tilt = useStore(readout, ({ aim }) => aim && formatAngle(aim.tiltDeg));
+  const direction = aim && !isNearlyFlat(aim) ? formatBearing(aim.azimuthDeg) : null;
+  const tilt = aim && formatAngle(aim.tiltDeg);
   return (
     <MetricRow>
       <Metric

@@ -30,7 +30,7 @@ export function CompassDial({ heading, bands, targetAzimuthDeg }: Props): ReactE
   }));
 
   return (
-    <View style={styles.compass}>
+    <View testID="compass" style={styles.compass}>
       <Icon name="caret-down" size={22} />
       <View style={[styles.centered, styles.dial, { width: 2 * radius, height: 2 * radius }]}>
         <Animated.View
@@ -54,7 +54,7 @@ export function CompassDial({ heading, bands, targetAzimuthDeg }: Props): ReactE
             <Line
               y1={BAND_THICKNESS + 3 - radius}
               y2={BAND_THICKNESS + 20 - radius}
-              stroke={colors.danger}
+              stroke={colors.textPrimary}
               strokeWidth={3}
               strokeLinecap="round"
             />
