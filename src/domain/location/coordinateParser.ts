@@ -36,9 +36,11 @@ export function parseCoordinates(text: string): ParseResult {
   if (/^[+-]?\d+,\d+$/.test(normalizedText)) return createFailure('ambiguous');
 
   const pairText = replaceDecimalCommas(removeLabels(normalizedText));
+  const singleAngle = parseAngle(pairText);
+  // "25 30.5 S" is one angle in degrees and minutes, although it also divides into two.
+  if (singleAngle?.success && singleAngle.axis) return createFailure('incomplete');
   const pairs = listAnglePairs(pairText);
-  if (pairs.length === 0)
-    return createFailure(parseAngle(pairText) ? 'incomplete' : 'unrecognized');
+  if (pairs.length === 0) return createFailure(singleAngle ? 'incomplete' : 'unrecognized');
   return selectUniqueResult(pairs.map(toCoordinates));
 }
 
@@ -57,7 +59,8 @@ function normalizeSymbols(text: string): string {
     .replace(/[\s()[\]]+/g, ' ')
     .replace(/[ .,;]+$/, '')
     .trim()
-    .toUpperCase();
+    .toUpperCase()
+    .replace(/NORTH|SOUTH|EAST|WEST/g, (hemisphere) => hemisphere[0]);
 }
 
 /** Orders labelled values as latitude, longitude. Otherwise drops a caption such as `GPS:`. */
