@@ -34,7 +34,7 @@ export type Scenario = {
   services?: Partial<Services>;
 };
 
-export function getScenarioTimeMs({ time = DEFAULT_TIME }: Scenario): number {
+function getScenarioTimeMs({ time = DEFAULT_TIME }: Scenario): number {
   return Date.parse(time);
 }
 

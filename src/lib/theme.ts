@@ -139,7 +139,7 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-export type Theme = {
+type Theme = {
   isDark: boolean;
   colors: ThemeColors;
   shadows: { card: string; control: string; accent: string };

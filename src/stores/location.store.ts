@@ -48,10 +48,10 @@ export function createLocationStore(
   }
 
   return createStore<LocationState>((set, get) => {
-    async function followFix(pendingFix: Promise<LocationResult>): Promise<void> {
+    async function followFix(getFix: () => Promise<LocationResult>): Promise<void> {
       const initialChoiceCount = manualChoiceCount;
       set({ isLocating: true, failure: null });
-      const result = await pendingFix;
+      const result = await getFix();
       if (manualChoiceCount !== initialChoiceCount) return;
       set({ isLocating: false, failure: result.success ? null : result.failure });
       if (result.success) await saveFix(result.coordinates);
@@ -64,11 +64,11 @@ export function createLocationStore(
         runWithSystemDialog(locationSource.requestPermission)
           .then(locationSource.getFix)
           .catch(() => NO_FIX),
-      switchToGps: () => followFix(get().requestFix()),
+      switchToGps: () => followFix(get().requestFix),
       async refreshGpsPosition() {
         const followsGps = stores.settings.getState().settings.position?.source === 'gps';
         if (followsGps && !get().isLocating)
-          await followFix(locationSource.getFix().catch(() => NO_FIX));
+          await followFix(() => locationSource.getFix().catch(() => NO_FIX));
       },
       async choosePosition({ lat, lon, tz }) {
         manualChoiceCount += 1;

@@ -18,7 +18,7 @@ import { downloadForecast } from '@/services/weather/forecastDownload';
 import type { SettingsStore } from './settings.store';
 import type { StoreDependencies } from './store.types';
 
-export type RefreshStatus = 'idle' | 'refreshing' | 'failed';
+type RefreshStatus = 'idle' | 'refreshing' | 'failed';
 
 type WeatherState = {
   forecasts: Forecast[];

@@ -1,16 +1,9 @@
 import { toRadians } from '../math/angles';
-import {
-  addVectors,
-  getMagnitude,
-  scaleVector,
-  toSkyDirection,
-  toWorldVector,
-  ZERO_VECTOR,
-  type SkyDirection,
-} from '../math/vector';
+import { getMagnitude, toSkyDirection, toWorldVector, type SkyDirection } from '../math/vector';
 import type { SolarConditions } from '../sun/solarConditions';
 import type { SolarSlice } from '../sun/solarDay';
-import { filterOverlapping, getOverlapHours, type TimeRange } from '../time/timeRange';
+import { clipSlices } from '../time/sliceGrid';
+import type { TimeRange } from '../time/timeRange';
 
 const GROUND_ALBEDO = 0.2;
 const MAX_FLAT_TILT_DEG = 5;
@@ -37,10 +30,15 @@ export function isNearlyFlat({ tiltDeg }: PanelAim): boolean {
  * weight is zero. A mean of azimuths would point south when the sun passes through north.
  */
 export function getAimForRange(slices: readonly SolarSlice[], range: TimeRange): PanelAim | null {
-  const weightedSum = filterOverlapping(slices, range).reduce((sum, slice) => {
-    const weight = slice.irradianceWPerM2 * getOverlapHours(slice, range);
-    return addVectors(sum, scaleVector(toWorldVector(slice.sun), weight));
-  }, ZERO_VECTOR);
+  const weightedSum = { x: 0, y: 0, z: 0 };
+  for (const { sun, irradianceWPerM2, startMs, endMs } of clipSlices(slices, range)) {
+    const weight = irradianceWPerM2 * (endMs - startMs);
+    if (weight === 0) continue;
+    const { x, y, z } = toWorldVector(sun);
+    weightedSum.x += weight * x;
+    weightedSum.y += weight * y;
+    weightedSum.z += weight * z;
+  }
   return getMagnitude(weightedSum) === 0 ? null : toPanelAim(toSkyDirection(weightedSum));
 }
 

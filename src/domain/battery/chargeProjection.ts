@@ -4,7 +4,8 @@ import { clampNumber } from '../math/numbers';
 import { getLoadW } from '../power/loadProfile';
 import { getSolarW, type PowerSystem } from '../power/powerSystem';
 import type { SolarSlice } from '../sun/solarDay';
-import { filterOverlapping, getOverlapHours, MS_PER_HOUR, type TimeRange } from '../time/timeRange';
+import { clipSlices, getSliceIndexRange } from '../time/sliceGrid';
+import { getOverlapHours, MS_PER_HOUR, type TimeRange } from '../time/timeRange';
 import type { BatteryBank } from './batteryBank';
 
 export type ChargePoint = { timeMs: number; soc: number };
@@ -22,34 +23,41 @@ export function hasBattery(system: PowerSystem): system is BatterySystem {
   return system.bank !== null;
 }
 
+/** Returns the energy that the runs add in each of `periods`, at their chargers' rated current. */
+function listChargerWh({ system, runs }: ChargeModel, periods: readonly TimeRange[]): number[] {
+  const energiesWh = new Array<number>(periods.length).fill(0);
+  for (const run of runs) {
+    const watts = getRunRatedA(system.chargers, run.kind) * system.bank.nominalV;
+    const [startIndex, endIndex] = getSliceIndexRange(periods, run);
+    for (let index = startIndex; index < endIndex; index += 1) {
+      energiesWh[index] += watts * getOverlapHours(run, periods[index]);
+    }
+  }
+  return energiesWh;
+}
+
 /**
- * Integrates net power over `range`, starting at `startSoc`. Returns the start and the end of every
- * slice, each clamped to 0–100%. A charging run adds its chargers' rated current.
+ * Integrates net power over `range`, starting at `startSoc`.
+ * Returns the start and the end of every slice, each clamped to 0–100%.
  */
 export function projectCharge(
-  { system, slices, runs }: ChargeModel,
+  model: ChargeModel,
   startSoc: number,
   range: TimeRange,
 ): ChargePoint[] {
-  const { capacityWh, nominalV } = system.bank;
-  const chargerRuns = filterOverlapping(runs, range).map((run) => ({
-    ...run,
-    watts: getRunRatedA(system.chargers, run.kind) * nominalV,
-  }));
+  const { system } = model;
+  const socPerWh = 100 / system.bank.capacityWh;
+  const slices = clipSlices(model.slices, range);
+  const chargerWh = listChargerWh(model, slices);
 
   const points: ChargePoint[] = [{ timeMs: range.startMs, soc: startSoc }];
   let soc = startSoc;
-  let startMs = range.startMs;
-  for (const slice of slices) {
-    if (startMs >= range.endMs) break;
-    if (slice.endMs <= startMs) continue;
-    const endMs = Math.min(slice.endMs, range.endMs);
+  for (let index = 0; index < slices.length; index += 1) {
+    const slice = slices[index];
     const netW = getSolarW(system, slice) - getLoadW(system.loadProfile, slice.minuteOfDay);
-    let netWh = (netW * (endMs - startMs)) / MS_PER_HOUR;
-    for (const run of chargerRuns) netWh += run.watts * getOverlapHours(run, { startMs, endMs });
-    soc = clampNumber(soc + (netWh / capacityWh) * 100, 0, 100);
-    points.push({ timeMs: endMs, soc });
-    startMs = endMs;
+    const hours = (slice.endMs - slice.startMs) / MS_PER_HOUR;
+    soc = clampNumber(soc + (netW * hours + chargerWh[index]) * socPerWh, 0, 100);
+    points.push({ timeMs: slice.endMs, soc });
   }
   return points;
 }

@@ -13,7 +13,7 @@ export type ChargeRecord = {
   socAtMs: number;
 };
 
-export type BankCharge = {
+type BankCharge = {
   soc: number;
   /** The time of the oldest reading that `soc` derives from. */
   readAtMs: number;

@@ -10,7 +10,7 @@ import type { BankPower, PowerInterval } from './sampleIntegrator';
 
 const CREDITING_ORDER = ['generator', 'dcdc', 'alternator'] as const;
 
-export type CreditingContext = {
+type CreditingContext = {
   /** In crediting order. */
   activeChargers: Pick<AltCharger, 'kind' | 'ratedA'>[];
   hasPanelsOut: boolean;

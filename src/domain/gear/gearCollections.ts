@@ -30,7 +30,7 @@ export const EMPTY_GEAR: Gear = {
   panelOrientation: null,
 };
 
-export const CHARGER_NAMES: Record<AltCharger['kind'], string> = {
+const CHARGER_NAMES: Record<AltCharger['kind'], string> = {
   dcdc: 'DC-DC charger',
   generator: 'Generator',
   alternator: 'Alternator',

@@ -1,11 +1,14 @@
 export type Limits = { min: number; max: number };
 
 export function clampNumber(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
+  if (value > max) return max;
+  return value < min ? min : value;
 }
 
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  return items.reduce((total, item) => total + getValue(item), 0);
+  let total = 0;
+  for (let index = 0; index < items.length; index += 1) total += getValue(items[index]);
+  return total;
 }
 
 /** Returns the first item with the highest value; undefined when `items` is empty. */

@@ -5,8 +5,6 @@ export type Vector = { x: number; y: number; z: number };
 /** Azimuth is clockwise from true north; altitude is above the horizon. */
 export type SkyDirection = { azimuthDeg: number; altitudeDeg: number };
 
-export const ZERO_VECTOR: Vector = { x: 0, y: 0, z: 0 };
-
 export function addVectors(a: Vector, b: Vector): Vector {
   return { x: a.x + b.x, y: a.y + b.y, z: a.z + b.z };
 }

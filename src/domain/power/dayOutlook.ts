@@ -24,7 +24,7 @@ export type DayOutlook = {
   isClearSkyEstimate: boolean;
 };
 
-export function getFlatEnergyWh(
+function getFlatEnergyWh(
   system: PowerSystem,
   slices: readonly SolarSlice[],
   range: TimeRange,

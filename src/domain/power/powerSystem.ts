@@ -8,7 +8,7 @@ import type { SolarConditions } from '../sun/solarConditions';
 import { buildLoadProfile, type LoadProfile } from './loadProfile';
 
 /** The irradiance at which a panel delivers its rated power. */
-const RATED_IRRADIANCE_W_PER_M2 = 1000;
+export const RATED_IRRADIANCE_W_PER_M2 = 1000;
 
 /** The active gear, reduced to the figures that the calculations use. */
 export type PowerSystem = GearItems & {
@@ -50,6 +50,7 @@ export function deployPanels<System extends PowerSystem>(
 
 /** Returns the output of the deployed panels in watts. Fixed panels lie flat. */
 export function getSolarW(system: PowerSystem, conditions: SolarConditions): number {
+  if (conditions.irradianceWPerM2 === 0) return 0;
   const portableIrradiance = system.isPacked ? 0 : getPanelIrradiance(conditions, system.aim);
   return (
     (system.portableW * portableIrradiance + system.fixedW * conditions.irradianceWPerM2) /

@@ -1,10 +1,12 @@
 import { sumBy } from '../math/numbers';
+import { OVERCAST_TRANSMITTANCE } from '../sun/overcast';
 import type { SolarConditions } from '../sun/solarConditions';
 import type { SolarDay, SolarSlice } from '../sun/solarDay';
 import { getMinuteOfDay } from '../time/localTime';
-import { filterOverlapping, getOverlapHours, type TimeRange } from '../time/timeRange';
+import { clipSlices, SLICE_MS } from '../time/sliceGrid';
+import { MS_PER_HOUR, type TimeRange } from '../time/timeRange';
 import { getLoadW } from './loadProfile';
-import { getSolarW, type PowerSystem } from './powerSystem';
+import { getSolarW, RATED_IRRADIANCE_W_PER_M2, type PowerSystem } from './powerSystem';
 
 type EstimatedOutput = {
   solarW: number;
@@ -21,10 +23,19 @@ export function getSolarWh(
   slices: readonly SolarSlice[],
   range: TimeRange,
 ): number {
-  const sunlitSlices = slices.filter((slice) => slice.irradianceWPerM2 > 0);
-  return sumBy(
-    filterOverlapping(sunlitSlices, range),
-    (slice) => getSolarW(system, slice) * getOverlapHours(slice, range),
+  const wattMilliseconds = sumBy(
+    clipSlices(slices, range),
+    (slice) => getSolarW(system, slice) * (slice.endMs - slice.startMs),
+  );
+  return wattMilliseconds / MS_PER_HOUR;
+}
+
+/** Returns the energy of `day` under 100% cloud, with the panels out and flat. */
+export function getOvercastWh({ portableW, fixedW }: PowerSystem, day: SolarDay): number {
+  const clearSkyWhPerM2 =
+    (sumBy(day.slices, (slice) => slice.clearSkyWPerM2) * SLICE_MS) / MS_PER_HOUR;
+  return (
+    ((portableW + fixedW) * clearSkyWhPerM2 * OVERCAST_TRANSMITTANCE) / RATED_IRRADIANCE_W_PER_M2
   );
 }
 

@@ -3,7 +3,7 @@ import { getCloudTransmittance } from './irradiance';
 import type { SolarSlice } from './solarDay';
 
 const OVERCAST_WEATHER: Weather = { source: 'manual', cloudPct: 100, tempC: null };
-const OVERCAST_TRANSMITTANCE = getCloudTransmittance(100);
+export const OVERCAST_TRANSMITTANCE = getCloudTransmittance(100);
 
 /** Returns `slices` under 100% cloud, reusing their sun positions. */
 export function toOvercastSlices(slices: readonly SolarSlice[]): SolarSlice[] {

@@ -12,8 +12,9 @@ export function hasClearSkyEstimate(slices: readonly SolarSlice[]): boolean {
 
 /** Classifies the mean cloud, weighted by clear-sky irradiance; null when unknown or dark. */
 export function getMeanSkyCondition(slices: readonly SolarSlice[]): SkyCondition | null {
+  if (hasClearSkyEstimate(slices)) return null;
   const totalWeight = sumBy(slices, (slice) => slice.clearSkyWPerM2);
-  if (totalWeight === 0 || hasClearSkyEstimate(slices)) return null;
+  if (totalWeight === 0) return null;
   const weightedCloud = sumBy(
     slices,
     (slice) => slice.clearSkyWPerM2 * (slice.weather.cloudPct ?? 0),

@@ -1,7 +1,13 @@
 import type { ZonedCoordinates } from '../location/coordinates';
 import { addDays, type LocalDate } from '../time/localTime';
 import type { WeatherLookup } from '../weather/weatherLookup';
-import { buildSolarDay, buildSolarDays, type SolarDay, type SolarSlice } from './solarDay';
+import {
+  buildSolarDay,
+  buildSolarDays,
+  concatSlices,
+  type SolarDay,
+  type SolarSlice,
+} from './solarDay';
 
 export type SolarTimeline = {
   /** Needed for a sunset after midnight, and to carry a charge reading forward. */
@@ -20,5 +26,5 @@ export function buildSolarTimeline(
 ): SolarTimeline {
   const yesterday = buildSolarDay(addDays(today, -1), spot, getWeather);
   const days = buildSolarDays(today, dayCount, spot, getWeather);
-  return { yesterday, days, slices: [yesterday, ...days].flatMap((day) => day.slices) };
+  return { yesterday, days, slices: concatSlices([yesterday, ...days]) };
 }

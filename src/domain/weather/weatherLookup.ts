@@ -1,6 +1,6 @@
 import { isSameCampsite, type Coordinates } from '../location/coordinates';
 import type { CloudOverride } from '../settings/settings.schema';
-import { getSliceStartMs } from '../time/sliceGrid';
+import { SLICE_MS } from '../time/sliceGrid';
 import { containsTime } from '../time/timeRange';
 import type { Forecast } from './forecast';
 
@@ -21,16 +21,17 @@ export function createWeatherLookup(
   forecast: Forecast | null,
   cloudOverride: CloudOverride | null,
 ): WeatherLookup {
-  const slicesByTime = new Map(forecast?.slices.map((slice) => [slice.timeMs, slice]));
+  // An index is a small integer, which is a faster key than a time in milliseconds.
+  const weatherBySliceIndex = new Map<number, Weather>();
+  for (const { timeMs, cloudPct, tempC } of forecast?.slices ?? []) {
+    weatherBySliceIndex.set(Math.floor(timeMs / SLICE_MS), { source: 'forecast', cloudPct, tempC });
+  }
   const override =
     cloudOverride && isSameCampsite(cloudOverride, coordinates) ? cloudOverride : null;
 
   return (timeMs) => {
-    const slice = slicesByTime.get(getSliceStartMs(timeMs));
-    if (override && containsTime(override, timeMs)) {
-      return { source: 'manual', cloudPct: override.cloudPct, tempC: slice?.tempC ?? null };
-    }
-    if (!slice) return UNKNOWN_WEATHER;
-    return { source: 'forecast', cloudPct: slice.cloudPct, tempC: slice.tempC };
+    const weather = weatherBySliceIndex.get(Math.floor(timeMs / SLICE_MS)) ?? UNKNOWN_WEATHER;
+    if (!override || !containsTime(override, timeMs)) return weather;
+    return { source: 'manual', cloudPct: override.cloudPct, tempC: weather.tempC };
   };
 }

@@ -3,8 +3,4 @@ export { GpsButton } from './components/GpsButton';
 export { LocationNotice } from './components/LocationNotice';
 export { PositionFields } from './components/PositionFields';
 export { SavedSpotList } from './components/SavedSpotList';
-export {
-  positionFieldsSchema,
-  toPositionValues,
-  type PositionValues,
-} from './schemas/positionFields.schema';
+export { positionFieldsSchema, toPositionValues } from './schemas/positionFields.schema';

@@ -5,18 +5,21 @@ import { Button } from '@/shared/components/Button';
 import { ListCard } from '@/shared/components/ListCard';
 import { OutlookRow } from '@/shared/components/OutlookRow';
 import { SectionTitle } from '@/shared/components/SectionTitle';
+import { useStopDayOutlook } from '../hooks/useStopDayOutlook';
 
 const PAGE_SIZE = 7;
 
 export function StopDayList({ days }: Pick<StopOutlook, 'days'>): ReactElement {
   const { formatDateWithWeekday } = useFormatter();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const maxEnergyWh = Math.max(...days.map((outlook) => outlook.energyWh ?? 0));
+  const getOutlook = useStopDayOutlook();
+  const outlooks = days.slice(0, visibleCount).map(getOutlook);
+  const maxEnergyWh = Math.max(...outlooks.map((outlook) => outlook.energyWh ?? 0));
   return (
     <>
       <SectionTitle title="Day by day" />
       <ListCard>
-        {days.slice(0, visibleCount).map((outlook) => (
+        {outlooks.map((outlook) => (
           <OutlookRow
             key={outlook.day.date}
             title={formatDateWithWeekday(outlook.day.date)}

@@ -23,7 +23,7 @@ export function StopMetrics({ view }: { view: StopView }): ReactElement {
           color={charge?.isLow ? 'danger' : undefined}
         />
       </MetricRow>
-      {isClearSkyEstimate && meanDailyWh !== null && (
+      {meanOvercastWh !== null && (
         <Hint icon="cloud-outline" text={`${formatEnergy(meanOvercastWh)} a day if overcast`} />
       )}
     </>

@@ -2,7 +2,7 @@ import { useDeferredValue } from 'react';
 import { shallow } from 'zustand/shallow';
 import type { Gear } from '@/domain/gear/gear.schema';
 import { getPowerSystem } from '@/domain/power/powerSystem';
-import type { CloudOverride, WindowChoice } from '@/domain/settings/settings.schema';
+import type { CloudOverride } from '@/domain/settings/settings.schema';
 import type { LocalDate } from '@/domain/time/localTime';
 import { getFirstOutlookDate, getStopOutlook, type StopOutlook } from '@/domain/trips/stopOutlook';
 import type { Stop } from '@/domain/trips/trip.schema';
@@ -19,7 +19,6 @@ type OutlookInputs = {
   gear: Gear;
   forecast: Forecast | null;
   cloudOverride: CloudOverride | null;
-  windowChoice: WindowChoice;
 };
 
 /** One forecast arriving recomputes one stop, and opening a stop from its trip recomputes none. */
@@ -29,13 +28,7 @@ function getCachedOutlook(stop: Stop, inputs: OutlookInputs): StopOutlook {
   const cached = outlookCache.get(stop);
   if (cached && shallow(cached.inputs, inputs)) return cached.outlook;
   const getWeather = createWeatherLookup(stop, inputs.forecast, inputs.cloudOverride);
-  const outlook = getStopOutlook(
-    stop,
-    inputs.firstDate,
-    getWeather,
-    getPowerSystem(inputs.gear),
-    inputs.windowChoice,
-  );
+  const outlook = getStopOutlook(stop, inputs.firstDate, getWeather, getPowerSystem(inputs.gear));
   outlookCache.set(stop, { inputs, outlook });
   return outlook;
 }
@@ -44,7 +37,6 @@ function getCachedOutlook(stop: Stop, inputs: OutlookInputs): StopOutlook {
 export function useStopOutlooks(itinerary: Stop[]): StopOutlook[] | null {
   const gear = useGearStore((state) => state.gear);
   const cloudOverride = useSetting('cloudOverride');
-  const windowChoice = useSetting('windowChoice');
   const nowMs = useNow();
   const forecasts = useValidForecasts();
   const stops = useDeferredValue<Stop[] | null>(itinerary, null);
@@ -54,7 +46,6 @@ export function useStopOutlooks(itinerary: Stop[]): StopOutlook[] | null {
       firstDate: getFirstOutlookDate(stop, nowMs),
       gear,
       cloudOverride,
-      windowChoice,
       forecast: findNearestForecast(forecasts, stop),
     }),
   );

@@ -7,7 +7,7 @@ import { ChartLabel } from './ChartLabel';
 const CHARACTER_WIDTH = 7.5;
 const LABEL_PADDING = 2;
 
-export type AxisTick = { x: number; label: string };
+type AxisTick = { x: number; label: string };
 
 function getHalfWidth({ label }: AxisTick): number {
   return (label.length * CHARACTER_WIDTH) / 2 + LABEL_PADDING;
