@@ -17,7 +17,13 @@ captureStates('no compass', 'pro-basic', async (app, captureState) => {
   await captureState('alignment-no-sensor');
 });
 
-for (const scenario of ['pro-basic', 'pro-night', 'pro-overcast', 'pro-empty', 'pro-polar-night'] as const) {
+for (const scenario of [
+  'pro-basic',
+  'pro-night',
+  'pro-overcast',
+  'pro-empty',
+  'pro-polar-night',
+] as const) {
   captureStates(`aiming plan: ${scenario}`, scenario, async (app, captureState) => {
     await app.openTab('Compass');
     await captureState(`compass-${scenario}`);
@@ -31,7 +37,8 @@ captureStates('alignment', 'pro-basic', async (app, captureState) => {
   await app.openTab('Compass');
   await app.pressControls('Line up with AR');
   await captureState('alignment-camera-off-screen');
-  for (const step of ['camera at the sun', 'left 10°', 'down 10°']) await app.runDevControl('Phone', step);
+  for (const step of ['camera at the sun', 'left 10°', 'down 10°'])
+    await app.runDevControl('Phone', step);
   await captureState('alignment-camera-near');
   await app.runDevControl('Phone', 'camera at the sun');
   await app.expectText('Aligned');
@@ -48,7 +55,8 @@ captureStates('alignment', 'pro-basic', async (app, captureState) => {
 captureStates('camera denied', 'pro-camera-denied', async (app, captureState) => {
   await app.openTab('Compass');
   await app.pressControls('Line up with AR');
-  for (const step of ['on a panel facing the sun', 'left 10°']) await app.runDevControl('Phone', step);
+  for (const step of ['on a panel facing the sun', 'left 10°'])
+    await app.runDevControl('Phone', step);
   await captureState('alignment-camera-denied');
   await app.pressControls('On panel');
   await app.runDevControl('Motion', 'interference');

@@ -1,10 +1,26 @@
 import { captureStates } from '../support/captureStates';
 
-for (const scenario of ['offline', 'offline-cached', 'no-forecast-address', 'overcast', 'night', 'pro-overcast'] as const) {
-  captureStates(`Today: ${scenario}`, scenario, (_app, captureState) => captureState(`today-${scenario}`));
+for (const scenario of [
+  'offline',
+  'offline-cached',
+  'no-forecast-address',
+  'overcast',
+  'night',
+  'pro-overcast',
+] as const) {
+  captureStates(`Today: ${scenario}`, scenario, (_app, captureState) =>
+    captureState(`today-${scenario}`),
+  );
 }
 
-for (const scenario of ['pro-sample-data', 'pro-night', 'pro-empty', 'pro-polar-day', 'pro-polar-night', 'pro-long-names'] as const) {
+for (const scenario of [
+  'pro-sample-data',
+  'pro-night',
+  'pro-empty',
+  'pro-polar-day',
+  'pro-polar-night',
+  'pro-long-names',
+] as const) {
   captureStates(`Today and its screens: ${scenario}`, scenario, async (app, captureState) => {
     await captureState(`today-${scenario}`);
     await app.pressControls(/^(Sun path|Tomorrow)$/);

@@ -18,7 +18,10 @@ function scaleText(fontScale: number) {
 
 /** Returns how far the content of the visible screen or sheet extends below the window. */
 function measureOverflow() {
-  const scrollers = [...document.querySelectorAll('div')].filter((element) => getComputedStyle(element).overflowY === 'auto' && !element.closest('[aria-hidden="true"]'));
+  const scrollers = [...document.querySelectorAll('div')].filter(
+    (element) =>
+      getComputedStyle(element).overflowY === 'auto' && !element.closest('[aria-hidden="true"]'),
+  );
   const scroller = scrollers.at(-1);
   return scroller ? scroller.scrollHeight - scroller.clientHeight : 0;
 }
@@ -30,7 +33,11 @@ async function expectNamedControls(page: Page) {
 }
 
 /** Defines a test that loads `scenario` and saves a screenshot at each call of `captureState`. */
-export function captureStates(title: string, scenario: ScenarioName, runSteps: (app: AppPage, captureState: CaptureState) => Promise<void>) {
+export function captureStates(
+  title: string,
+  scenario: ScenarioName,
+  runSteps: (app: AppPage, captureState: CaptureState) => Promise<void>,
+) {
   test(title, async ({ app }, { project }) => {
     const { page } = app;
     await app.loadScenario(scenario);
