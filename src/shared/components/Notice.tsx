@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, radii, spacing, TONES, useTheme, type Tone } from '@/lib/theme';
+import { useAnnouncement } from '@/lib/useAnnouncement';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -21,6 +22,7 @@ export function Notice({
 }: Props): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon name={icon} color={foreground} />

@@ -14,6 +14,8 @@ export type SegmentedControlProps<Value> = {
   onChange: (value: Value) => void;
   /** Fills the selected segment with the accent colour. */
   isAccented?: boolean;
+  /** Sizes the control to its labels, for use beside other content in a row. */
+  isCompact?: boolean;
 };
 
 export function SegmentedControl<Value extends string | number>({
@@ -22,6 +24,7 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
   isAccented,
+  isCompact,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const playToggleFeedback = useContext(ToggleFeedbackContext);
@@ -45,9 +48,10 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => selectValue(option.value)}
-            style={styles.touchTarget}
+            style={[styles.touchTarget, !isCompact && styles.stretched]}
           >
-            <View style={[styles.segment, isSelected && selectedStyle]}>
+            {/* Android loses the radius of a flattened view that later gains a background. */}
+            <View collapsable={false} style={[styles.segment, isSelected && selectedStyle]}>
               {option.icon && <Icon name={option.icon} size={13} color={color} />}
               <AppText variant="captionStrong" color={color} style={styles.label}>
                 {option.label}
@@ -68,7 +72,8 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
     borderRadius: radii.control - 1,
     backgroundColor: colors.surfaceMuted,
   },
-  touchTarget: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, minWidth: 58, padding: 3 },
+  touchTarget: { minHeight: MIN_TOUCH_SIZE, minWidth: 58, padding: 3 },
+  stretched: { flexGrow: 1 },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -40,6 +40,8 @@ export function Sheet({ title, isTitleHidden, onClose, footer, children }: Props
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the bottom inset, which the sheet already pads.
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + spacing.sm }]}
       >
         <Pressable

@@ -1,8 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { createStylesHook, fontFamilies, spacing, useTheme } from '@/lib/theme';
 import { Caption } from './Caption';
 import { FormField, type FormFieldProps } from './FormField';
+
+/** Android opens no keyboard for a field that is focused before its modal's window is shown. */
+const AUTO_FOCUS_DELAY_MS = 100;
 
 type Props = FormFieldProps &
   Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & { unit?: string; minHeight?: number };
@@ -13,17 +16,26 @@ export function TextField({
   hint,
   unit,
   minHeight = 48,
+  autoFocus,
   ...inputProps
 }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+
+  useEffect(() => {
+    if (!autoFocus) return;
+    const timeoutId = setTimeout(() => inputRef.current?.focus(), AUTO_FOCUS_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [autoFocus]);
   return (
     <FormField label={label} error={error} hint={hint}>
       <View
         style={[styles.box, isFocused && styles.focused, error !== undefined && styles.invalid]}
       >
         <TextInput
+          ref={inputRef}
           aria-label={label}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.textSecondary}
@@ -53,7 +65,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   input: {
     flex: 1,
     minWidth: 0,
-
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
     fontFamily: fontFamilies.medium,

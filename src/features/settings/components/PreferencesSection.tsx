@@ -28,6 +28,7 @@ export function PreferencesSection(): ReactElement {
           title="Units"
           trailing={
             <SegmentedControl
+              isCompact
               label="Temperature unit"
               options={TEMPERATURE_OPTIONS}
               value={locale.temperatureUnit}

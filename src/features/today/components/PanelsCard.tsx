@@ -50,6 +50,7 @@ export function PanelsCard(): ReactElement {
   );
   const stateControl = (
     <SegmentedControl
+      isCompact
       label="Portable panels"
       options={PANEL_STATES}
       value={system.isPacked ? 'packed' : 'out'}

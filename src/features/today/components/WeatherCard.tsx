@@ -35,6 +35,7 @@ export function WeatherCard(): ReactElement {
         trailing={
           isPro && (
             <SegmentedControl
+              isCompact
               label="Weather interval"
               options={STEP_OPTIONS}
               value={stepMinutes}

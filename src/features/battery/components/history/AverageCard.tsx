@@ -41,6 +41,7 @@ export function AverageCard({ recentDays }: { recentDays: EnergyDay[] }): ReactE
         title="Daily average"
         trailing={
           <SegmentedControl
+            isCompact
             label="Range"
             options={RANGE_OPTIONS}
             value={dayCount}

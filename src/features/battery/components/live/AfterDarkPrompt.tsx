@@ -3,20 +3,24 @@ import { setPanelsPacked } from '@/domain/gear/gearChanges';
 import { useChangeGear } from '@/hooks/useChangeGear';
 import { usePowerSystem } from '@/hooks/usePowerSystem';
 import { reportFailedWrite } from '@/lib/toast';
+import { useAnnouncement } from '@/lib/useAnnouncement';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
 import { Chip } from '@/shared/components/Chip';
 import { ChipGroup } from '@/shared/components/ChipGroup';
 import { useChargingStore } from '@/stores/context';
 
+const QUESTION = 'Charging after dark. Generator running, or panels packed?';
+
 export function AfterDarkPrompt(): ReactElement {
   const { portableW, isPacked } = usePowerSystem();
   const setRunActive = useChargingStore((state) => state.setRunActive);
   const changeGear = useChangeGear();
+  useAnnouncement(QUESTION);
   return (
     <Card isHighlighted>
       <AppText role="alert" variant="bodyStrong">
-        Charging after dark. Generator running, or panels packed?
+        {QUESTION}
       </AppText>
       <ChipGroup>
         <Chip
