@@ -43,6 +43,15 @@ it('renames a spot', async () => {
   expect(screen.getByText('Marree pub')).toBeOnTheScreen();
 });
 
+it('keeps a chosen time zone when the coordinates are corrected', async () => {
+  await renderApp('free', WITH_MARREE);
+
+  await pressControls(/^Change spot/, 'Edit Marree');
+  await fillFields({ 'Time zone': 'gmt +10', Coordinates: '-29.65, 138.07' });
+
+  expect(screen.getByText('UTC+10')).toBeOnTheScreen();
+});
+
 it('deletes a spot after a confirmation', async () => {
   await renderApp('free', WITH_MARREE);
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BIRDSVILLE_TRACK } from '@dev/scenarios/sampleTrips';
 import { fillFields, getMetricText, pressControls, renderApp } from '../support/renderApp';
 
@@ -14,6 +14,18 @@ it('starts a new stop on the previous departure', async () => {
   await pressControls('Add a stop');
 
   expect(getMetricText('Arrive')).toBe('Tue 20 Jul');
+});
+
+it('keeps coordinates that are typed while a fix is pending', async () => {
+  const app = await openSampleTrip();
+  let resolveFix;
+  app.locationSource.getFix = () => new Promise((resolve) => (resolveFix = resolve));
+  await pressControls('Add a stop', 'Here');
+
+  await fillFields({ Coordinates: '-30.5, 138.4' });
+  await act(async () => resolveFix({ success: true, coordinates: { lat: -25.9, lon: 139.35 } }));
+
+  expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue('-30.5, 138.4');
 });
 
 it('refuses an arrival that overlaps the previous stop', async () => {

@@ -28,10 +28,15 @@ const LONGITUDE_LABEL = /\b(?:LONGITUDE|LONG|LON|LNG)\b\.? ?[:=]?/;
  */
 export function parseCoordinates(text: string): ParseResult {
   const link = findMapLink(text);
-  const positionText = link === undefined ? text : extractLinkPosition(link);
-  if (positionText === undefined) return createFailure('linkWithoutPosition');
+  if (link === undefined) return parsePositionText(text);
+  const linkPosition = extractLinkPosition(link);
+  if (linkPosition !== undefined) return parsePositionText(linkPosition);
+  const result = parsePositionText(text.replace(link, ''));
+  return result.success ? result : createFailure('linkWithoutPosition');
+}
 
-  const normalizedText = normalizeSymbols(positionText);
+function parsePositionText(text: string): ParseResult {
+  const normalizedText = normalizeSymbols(text);
   if (normalizedText === '') return createFailure('empty');
   if (/^[+-]?\d+,\d+$/.test(normalizedText)) return createFailure('ambiguous');
 

@@ -6,7 +6,7 @@ const POSITION_PATTERNS = [
   `.*!3d${NUMBER}!4d${NUMBER}`,
   `[?&]mlat=${NUMBER}&mlon=${NUMBER}`,
   `[?&](?:q|query|coordinate|destination|daddr)=(?:loc:)?${PAIR}`,
-  `/maps/(?:place|search)/${PAIR}`,
+  `/maps/(?:place|search|dir/)/${PAIR}`,
   `[?&](?:ll|center)=${PAIR}`,
   // The viewport of a route is centred between its ends, at neither of them.
   `^(?!.*/maps/dir/).*/@${PAIR}`,
@@ -15,7 +15,7 @@ const POSITION_PATTERNS = [
 ].map((source) => new RegExp(source, 'i'));
 
 export function findMapLink(text: string): string | undefined {
-  return /(?:https?:\/\/|geo:|\b(?:[a-z]+\.)+[a-z]{2,}\/)\S+/i.exec(text)?.[0];
+  return /(?:https?:\/\/|geo:(?:[-\d.]+, )?|\b(?:[a-z]+\.)+[a-z]{2,}\/)\S+/i.exec(text)?.[0];
 }
 
 /** Returns the position in `link` as `lat, lon` text; undefined when it holds none. */

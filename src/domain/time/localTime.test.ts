@@ -51,7 +51,11 @@ it('agrees with uncached Luxon on the wall-clock time', () => {
 it.each([
   ['Australia/Eucla', true],
   ['UTC+9:30', true],
+  ['UTC', true],
   ['Mars/Olympus', false],
+  ['EST', false],
+  ['UTC+25', false],
+  ['UTC+5:07', false],
   ['', false],
 ])('reports the validity of zone "%s" as %s', (tz, expected) => {
   expect(isValidTimeZone(tz)).toBe(expected);

@@ -17,15 +17,21 @@ const ZONE_ALIASES = [
 /** `Intl` is slow in Hermes on Android, so it is asked once per zone and UTC day. */
 const midnightOffsetCache = new Map<string, number>();
 
-function findZone(tz: string): Zone | undefined {
-  const names = ZONE_ALIASES.find((aliases) => aliases.includes(tz)) ?? [tz];
-  return (
-    FixedOffsetZone.parseSpecifier(tz) ??
-    names.map((name) => IANAZone.create(name)).find((zone) => zone.isValid)
-  );
+function isCivilOffset(offsetMinutes: number): boolean {
+  return offsetMinutes % 15 === 0 && offsetMinutes >= -12 * 60 && offsetMinutes <= 14 * 60;
 }
 
-/** `tz` is an IANA name or a fixed offset such as `UTC+9:30`. */
+function findZone(tz: string): Zone | undefined {
+  // `Intl` accepts abbreviations too, but reads `EST` as Panama's zone and not as Australia's.
+  if (!tz.includes('/')) {
+    const zone = FixedOffsetZone.parseSpecifier(tz);
+    return zone && isCivilOffset(zone.offset(0)) ? zone : undefined;
+  }
+  const names = ZONE_ALIASES.find((aliases) => aliases.includes(tz)) ?? [tz];
+  return names.map((name) => IANAZone.create(name)).find((zone) => zone.isValid);
+}
+
+/** `tz` is an IANA name such as `Australia/Perth`, or a fixed offset such as `UTC+9:30`. */
 export function isValidTimeZone(tz: string): boolean {
   return findZone(tz) !== undefined;
 }

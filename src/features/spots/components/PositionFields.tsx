@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { parseCoordinates } from '@/domain/location/coordinateParser';
 import { lookUpTimeZone } from '@/domain/location/timeZoneLookup';
@@ -20,10 +20,15 @@ type Props = {
 export function PositionFields({ values, errors, onChange }: Props): ReactElement {
   const result = parseCoordinates(values.coordinates);
 
+  /** Keeps the user's zone through edits of the coordinates that stay in one looked-up zone. */
+  const chosenZoneByLookup = useRef(new Map<string, string>());
+
   function changeCoordinates(text: string): void {
+    if (result.success)
+      chosenZoneByLookup.current.set(lookUpTimeZone(result.coordinates), values.tz);
     const nextResult = parseCoordinates(text);
     const tz = nextResult.success ? lookUpTimeZone(nextResult.coordinates) : toPositionValues().tz;
-    onChange({ coordinates: text, tz });
+    onChange({ coordinates: text, tz: chosenZoneByLookup.current.get(tz) ?? tz });
   }
 
   return (

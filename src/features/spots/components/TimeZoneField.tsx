@@ -7,6 +7,7 @@ import { formatZoneName, formatZoneWithOffset } from '@/lib/format/timeText';
 import { Chip } from '@/shared/components/Chip';
 import { ChipGroup } from '@/shared/components/ChipGroup';
 import { TextField } from '@/shared/components/TextField';
+import { normalizeTimeZone } from '../schemas/positionFields.schema';
 
 type Props = {
   coordinates: Coordinates;
@@ -18,6 +19,7 @@ type Props = {
 /** An editable time zone. Near a border, the neighbouring zones are one tap away. */
 export function TimeZoneField({ coordinates, value, error, onChange }: Props): ReactElement {
   const nowMs = useNow();
+  const typedZone = normalizeTimeZone(value);
   const nearbyZones = listNearbyTimeZones(coordinates);
   return (
     <>
@@ -27,7 +29,7 @@ export function TimeZoneField({ coordinates, value, error, onChange }: Props): R
         autoCorrect={false}
         value={value}
         error={error}
-        hint={isValidTimeZone(value) ? formatZoneWithOffset(value, nowMs) : undefined}
+        hint={isValidTimeZone(typedZone) ? formatZoneWithOffset(typedZone, nowMs) : undefined}
         onChangeText={onChange}
       />
       {nearbyZones.length > 1 && (
@@ -36,7 +38,7 @@ export function TimeZoneField({ coordinates, value, error, onChange }: Props): R
             <Chip
               key={tz}
               label={formatZoneName(tz)}
-              isSelected={tz === value}
+              isSelected={tz === typedZone}
               onPress={() => onChange(tz)}
             />
           ))}

@@ -18,6 +18,11 @@ const COORDINATE_MESSAGES: Record<CoordinateErrorCode, string> = {
   sameAxis: 'Give one value with N or S and the other with E or W.',
 };
 
+export function normalizeTimeZone(text: string): string {
+  if (text.includes('/')) return text.trim().replaceAll(' ', '_');
+  return text.replaceAll(' ', '').toUpperCase().replace('GMT', 'UTC');
+}
+
 export const positionFieldsSchema = z.object({
   coordinates: z.string().transform((text, context) => {
     const result = parseCoordinates(text);
@@ -25,10 +30,7 @@ export const positionFieldsSchema = z.object({
     context.addIssue(COORDINATE_MESSAGES[result.errorCode]);
     return z.NEVER;
   }),
-  tz: z
-    .string()
-    .transform((text) => text.trim().replaceAll(' ', text.includes('/') ? '_' : ''))
-    .pipe(timeZoneSchema),
+  tz: z.string().transform(normalizeTimeZone).pipe(timeZoneSchema),
 });
 
 export type PositionValues = z.input<typeof positionFieldsSchema>;

@@ -74,7 +74,7 @@ export function SpotsScreen({ navigation }: StackScreenProps<'Spots'>): ReactEle
         <EmptyState
           illustration={<CampScene width={160} />}
           title="No saved spots yet"
-          message="Save a campsite to check its sun from anywhere."
+          message="Save a campsite to pick it again without GPS."
         />
       )}
     </Screen>

@@ -70,6 +70,7 @@ export function StopFormScreen({ route, navigation }: StackScreenProps<'StopForm
       }
     >
       <PositionShortcuts
+        coordinatesText={values.coordinates}
         onLocated={(position) => changeValues(toPositionValues(position))}
         onChooseSpot={(spot) =>
           changeValues({ ...toPositionValues(spot), name: values.name || spot.name })
