@@ -23,6 +23,9 @@ export function useForecastBadge(coordinates: Coordinates, isInUse: boolean): Ba
   if (status === 'refreshing') return { label: 'Updating forecast…', icon: 'sync' };
   if (!forecast || !isInUse)
     return { label: CLEAR_SKY_LABEL, tone: 'warning', icon: 'cloud-offline-outline' };
+  if (status === 'writeFailed') {
+    return { label: 'Forecast not saved · check storage', tone: 'warning', icon: 'alert-circle' };
+  }
   if (status === 'idle') {
     return {
       label: `Updated ${formatAge(nowMs - forecast.fetchedAtMs)}`,

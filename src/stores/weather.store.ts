@@ -5,7 +5,7 @@ import {
   type Coordinates,
   type ZonedCoordinates,
 } from '@/domain/location/coordinates';
-import type { LocalDate } from '@/domain/time/localTime';
+import { getLocalDate, type LocalDate } from '@/domain/time/localTime';
 import { getForecastRange, type Forecast } from '@/domain/weather/forecast';
 import {
   findForecast,
@@ -15,10 +15,11 @@ import {
 } from '@/domain/weather/forecastCache';
 import { createSerialQueue } from '@/lib/serialQueue';
 import { downloadForecast } from '@/services/weather/forecastDownload';
+import type { WeatherSource } from '@/services/weather/weather.types';
 import type { SettingsStore } from './settings.store';
 import type { StoreDependencies } from './store.types';
 
-type RefreshStatus = 'idle' | 'refreshing' | 'failed';
+type RefreshStatus = 'idle' | 'refreshing' | 'downloadFailed' | 'writeFailed';
 
 type WeatherState = {
   forecasts: Forecast[];
@@ -45,6 +46,7 @@ export function createWeatherStore(
   stores: { settings: SettingsStore },
 ): WeatherStore {
   const enqueueTask = createSerialQueue();
+  const pendingRefreshes = new Map<string, Promise<void>>();
 
   async function clearCloudOverride(coordinates: Coordinates): Promise<void> {
     const { settings, updateSettings } = stores.settings.getState();
@@ -67,10 +69,41 @@ export function createWeatherStore(
         findForecast(forecasts, download, download.fetchedAtMs),
       );
       const obsoleteForecasts = listObsoleteForecasts(forecasts, download);
-      await database.runTransaction((sql) => writeForecast(sql, forecast, obsoleteForecasts));
+      // The state changes first, so that a failed write leaves the download in use.
       set({
         forecasts: [...forecasts.filter((other) => !obsoleteForecasts.includes(other)), forecast],
       });
+      await database.runTransaction((sql) => writeForecast(sql, forecast, obsoleteForecasts));
+      await clearCloudOverride(download);
+    }
+
+    /** A download replaces its campsite's forecast, so it must reach at least as far. */
+    function extendLastDate(spot: ZonedCoordinates, lastDate?: LocalDate): LocalDate | undefined {
+      const forecast = get().forecasts.find((other) => isSameCampsite(other, spot));
+      if (!forecast) return lastDate;
+      const cachedLastDate = getLocalDate(forecast.requestedEndMs - 1, spot.tz);
+      return lastDate && lastDate > cachedLastDate ? lastDate : cachedLastDate;
+    }
+
+    async function runRefresh(
+      source: WeatherSource,
+      spot: ZonedCoordinates,
+      lastDate?: LocalDate,
+    ): Promise<void> {
+      setStatus(spot, 'refreshing');
+      const download = await downloadForecast(
+        source,
+        clock,
+        spot,
+        extendLastDate(spot, lastDate),
+      ).catch(() => null);
+      try {
+        if (download) await enqueueTask(() => cacheDownload(download));
+        setStatus(spot, download ? 'idle' : 'downloadFailed');
+      } catch {
+        setStatus(spot, 'writeFailed');
+      }
+      pendingRefreshes.delete(getPositionKey(spot));
     }
 
     return {
@@ -80,18 +113,15 @@ export function createWeatherStore(
         set({ forecasts: await database.runTransaction(readForecasts) });
       },
       async refreshForecast(spot, lastDate) {
-        if (!weatherSource || selectRefreshStatus(get(), spot) === 'refreshing') return;
-        setStatus(spot, 'refreshing');
-        try {
-          const download = await downloadForecast(weatherSource, clock, spot, lastDate);
-          await enqueueTask(() => cacheDownload(download));
-          await clearCloudOverride(spot);
-          setStatus(spot, 'idle');
-        } catch {
-          setStatus(spot, 'failed');
+        const key = getPositionKey(spot);
+        if (weatherSource && !pendingRefreshes.has(key)) {
+          pendingRefreshes.set(key, runRefresh(weatherSource, spot, lastDate));
         }
+        await pendingRefreshes.get(key);
       },
       async refreshStaleForecast(spot, lastDate) {
+        const key = getPositionKey(spot);
+        while (pendingRefreshes.has(key)) await pendingRefreshes.get(key);
         const nowMs = clock.getNowMs();
         const forecast = findForecast(get().forecasts, spot, nowMs);
         const requiredEndMs = getForecastRange(nowMs, spot.tz, lastDate).endMs;
