@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { BASIC_GEAR, createRigGear, GENERATOR } from '@dev/scenarios/sampleGear';
+import { BASIC_GEAR, createRigGear, FRIDGE, GENERATOR } from '@dev/scenarios/sampleGear';
 import { gearArbitrary, timelineArbitrary } from '@tests/support/arbitraries';
 import { createModel, createTimeline, parseBirdsvilleTime } from '@tests/support/solarFixtures';
 import { chooseAimStep } from '../aim/aimPlan';
@@ -72,4 +72,20 @@ it('offers a generator run that starts now when the charge is already low', () =
     firstRunMs: nowMs,
     outcome: { kind: 'recovers' },
   });
+});
+
+it('offers the night load that causes the shortfall, not a larger daytime load', () => {
+  const timeline = createTimeline();
+  const nightLoad = { ...FRIDGE, id: 'night', avgW: 50, hoursPerDay: 4, startHour: 22 };
+  const dayLoad = { ...FRIDGE, id: 'day', avgW: 70, hoursPerDay: 3, startHour: 11 };
+  const model = createModel(
+    createRigGear({ ...BASIC_GEAR, loads: [nightLoad, dayLoad] }),
+    timeline,
+  );
+  const start = { timeMs: parseBirdsvilleTime('07-01T19:00'), soc: 30 };
+  const { lowAtMs } = getBatteryOutlook(model, start).forecast;
+
+  const [option] = listShortfallOptions(model, start, timeline.days, lowAtMs);
+
+  expect(option).toMatchObject({ load: { id: 'night' }, outcome: { kind: 'sufficient' } });
 });

@@ -20,7 +20,7 @@ export function listShortfallOptions(
     findAimingOption(model, start, days),
     findChargingOption(model, start, 'generator', lowAtMs),
     findChargingOption(model, start, 'drive', lowAtMs),
-    findLoadOption(model, start),
+    findLoadOption(model, start, lowAtMs),
   ].filter((option) => option !== null);
   return [
     ...options.filter(({ outcome }) => outcome.kind !== 'insufficient'),
