@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { usePowerSystem } from '@/hooks/usePowerSystem';
 import { useFormatter } from '@/lib/format/useFormatter';
 import { createStylesHook, radii, spacing } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
@@ -13,6 +14,7 @@ import { StopCard } from './StopCard';
 export function TripTimeline({ tripId }: { tripId: string }): ReactElement {
   const styles = useStyles();
   const { formatNumber } = useFormatter();
+  const { bank } = usePowerSystem();
   const outlook = useTripOutlook(tripId);
   if (!outlook) return <LoadingCard />;
 
@@ -20,7 +22,7 @@ export function TripTimeline({ tripId }: { tripId: string }): ReactElement {
   const remainingStops = stops.filter(({ timing }) => timing !== 'past');
   const lowStop = remainingStops.find(({ charge }) => charge?.isLow);
   const startText = presentSoc === null ? '100%' : `${formatNumber(presentSoc)}% now`;
-  const assumption = remainingStops.some(({ charge }) => charge)
+  const assumption = bank
     ? `The battery outlook starts from ${startText}, with your panels out and flat at each stop.`
     : 'With a battery in your rig, each stop shows its lowest charge.';
 

@@ -1,5 +1,6 @@
 import { hasBattery } from '@/domain/battery/chargeProjection';
-import { getLocalDate } from '@/domain/time/localTime';
+
+import { addDays, getLocalDate } from '@/domain/time/localTime';
 import type { StopOutlook } from '@/domain/trips/stopOutlook';
 import { findTodaysStop, getStopRange } from '@/domain/trips/stopRange';
 import type { Stop } from '@/domain/trips/trip.schema';
@@ -31,8 +32,9 @@ export function useTripOutlook(tripId: string): TripOutlook | null {
   const nowMs = useNow();
   if (!outlooks) return null;
 
+  // Time before the first stop counts load only, so a distant start would arrive empty.
   const isUnderWay =
-    status === 'active' && itinerary.some(({ arrive, tz }) => arrive <= getLocalDate(nowMs, tz));
+    status === 'active' && itinerary.some(({ arrive, tz }) => arrive <= addDays(getLocalDate(nowMs, tz), 1));
   const presentSoc = isUnderWay && projection ? projection.start.soc : null;
   const currentStop = isUnderWay ? findTodaysStop(itinerary, nowMs) : undefined;
   const charges = hasBattery(system) ? projectTripCharge(outlooks, system, nowMs, presentSoc) : [];
