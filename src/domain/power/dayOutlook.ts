@@ -12,6 +12,9 @@ import { getSolarWh } from './solarOutput';
 
 export const OUTLOOK_DAY_COUNT = 3;
 
+/** Below this irradiance, a 200 W panel gives under 4 W. */
+const MIN_USEFUL_W_PER_M2 = 20;
+
 /** Energy figures assume that the panels are out and flat. They are null without panels. */
 export type ChargingWindow = TimeRange & { energyWh: number | null; aim: PanelAim };
 
@@ -73,6 +76,7 @@ export function findRemainingWindow(
 ): ChargingWindow | null {
   const lastSunlitIndex = day.slices.findLastIndex((slice) => slice.irradianceWPerM2 > 0);
   const slices = day.slices.slice(0, lastSunlitIndex + 1).filter((slice) => slice.startMs >= nowMs);
+  if (slices.every((slice) => slice.irradianceWPerM2 < MIN_USEFUL_W_PER_M2)) return null;
   const range = findBestWindow(slices, {
     durationMinutes: Math.min(durationMinutes, slices.length * SLICE_MINUTES),
   });
