@@ -1,9 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { readChargeRecords, writeChargeRecords } from '@/database/charge.repository';
 import { createChargeModel } from '@/domain/battery/chargeModel';
-import { carryRecordForward, type ChargeRecord } from '@/domain/battery/chargeRecord';
+import { carryRecordsForward, type ChargeRecord } from '@/domain/battery/chargeRecord';
 import type { Gear } from '@/domain/gear/gear.schema';
+import { resolveCurrentSpot } from '@/domain/location/currentSpot';
 import { getPowerSystem } from '@/domain/power/powerSystem';
+import type { Settings } from '@/domain/settings/settings.schema';
 import { buildSolarTimeline } from '@/domain/sun/solarTimeline';
 import { getLocalDate } from '@/domain/time/localTime';
 import { findForecast } from '@/domain/weather/forecastCache';
@@ -11,7 +13,7 @@ import { createWeatherLookup } from '@/domain/weather/weatherLookup';
 import { createSerialQueue } from '@/lib/serialQueue';
 import type { ChargingStore } from './charging.store';
 import type { ClockStore } from './clock.store';
-import { findCurrentSpot, type SpotStores } from './currentSpot';
+import type { SpotStores } from './currentSpot';
 import type { StoreDependencies } from './store.types';
 import type { WeatherStore } from './weather.store';
 
@@ -19,8 +21,8 @@ type ChargeState = {
   records: ChargeRecord[];
   loadState: () => Promise<void>;
   saveReadings: (socByBatteryId: Record<string, number>, timeMs: number) => Promise<void>;
-  /** Projects each record to now under `gear`, so that a gear change affects only later time. */
-  checkpointRecords: (gear: Gear) => Promise<void>;
+  /** Projects each record to now, so that a change of `gear` or `settings` affects only later time. */
+  checkpointRecords: (gear: Gear, settings: Settings) => Promise<void>;
 };
 
 export type ChargeStore = StoreApi<ChargeState>;
@@ -31,12 +33,16 @@ export function createChargeStore(
 ): ChargeStore {
   const enqueueTask = createSerialQueue();
 
-  function projectRecords(records: ChargeRecord[], gear: Gear): ChargeRecord[] {
-    const spot = findCurrentSpot(stores);
-    if (!spot || records.length === 0) return [];
+  function projectRecords(
+    records: ChargeRecord[],
+    gear: Gear,
+    { position, cloudOverride }: Settings,
+  ): ChargeRecord[] {
+    if (!position) return records;
+    const spot = resolveCurrentSpot(position, stores.spot.getState().spots);
     const nowMs = stores.clock.getState().syncClock();
     const forecast = findForecast(stores.weather.getState().forecasts, spot, nowMs);
-    const { cloudOverride } = stores.settings.getState().settings;
+
     const getWeather = createWeatherLookup(spot, forecast, cloudOverride);
     const { slices } = buildSolarTimeline(getLocalDate(nowMs, spot.tz), 1, spot, getWeather);
     const model = createChargeModel(
@@ -45,7 +51,7 @@ export function createChargeStore(
       stores.charging.getState().runs,
       nowMs,
     );
-    return records.map((record) => carryRecordForward(record, model, nowMs));
+    return carryRecordsForward(records, model, nowMs);
   }
 
   return createStore<ChargeState>((set, get) => {
@@ -71,8 +77,14 @@ export function createChargeStore(
         }));
         return enqueueTask(() => saveRecords(records));
       },
-      checkpointRecords: (gear) =>
-        enqueueTask(() => saveRecords(projectRecords(get().records, gear))),
+      async checkpointRecords(gear, settings) {
+        if (get().records.length === 0) return;
+        // The state changes first, so that no render projects an old record under new settings.
+        set({ records: projectRecords(get().records, gear, settings) });
+        await enqueueTask(() =>
+          database.runTransaction((sql) => writeChargeRecords(sql, get().records)),
+        );
+      },
     };
   });
 }

@@ -3,6 +3,7 @@ import { readChargingRuns, writeChargingRun } from '@/database/chargingRun.repos
 import type { ChargingRun, ChargingRunKind } from '@/domain/charging/chargingRun.schema';
 import { findActiveRun } from '@/domain/charging/chargingRuns';
 import { MS_PER_DAY, MS_PER_HOUR, type TimeRange } from '@/domain/time/timeRange';
+import { createSerialQueue } from '@/lib/serialQueue';
 import type { ClockStore } from './clock.store';
 import type { StoreDependencies } from './store.types';
 
@@ -26,6 +27,7 @@ export function createChargingStore(
   { clock, database }: StoreDependencies,
   stores: { clock: ClockStore },
 ): ChargingStore {
+  const enqueueTask = createSerialQueue();
   let lastDriveSwitchMs = 0;
 
   return createStore<ChargingState>((set, get) => ({
@@ -42,15 +44,16 @@ export function createChargingStore(
       );
       set({ runs: [...otherRuns, run] });
     },
-    async setRunActive(kind, isActive) {
-      const nowMs = stores.clock.getState().syncClock();
-      const activeRun = findActiveRun(get().runs, kind, nowMs);
-      if (kind === 'drive') lastDriveSwitchMs = nowMs;
-      if (activeRun && !isActive) await get().saveRun({ ...activeRun, endMs: nowMs });
-      if (!activeRun && isActive) {
-        await get().saveRun({ kind, startMs: nowMs, endMs: nowMs + DEFAULT_RUN_DURATION_MS });
-      }
-    },
+    setRunActive: (kind, isActive) =>
+      enqueueTask(async () => {
+        const nowMs = stores.clock.getState().syncClock();
+        const activeRun = findActiveRun(get().runs, kind, nowMs);
+        if (kind === 'drive') lastDriveSwitchMs = nowMs;
+        if (activeRun && !isActive) await get().saveRun({ ...activeRun, endMs: nowMs });
+        if (!activeRun && isActive) {
+          await get().saveRun({ kind, startMs: nowMs, endMs: nowMs + DEFAULT_RUN_DURATION_MS });
+        }
+      }),
     async saveDetectedDrive(drive) {
       const activeDrive = findActiveRun(get().runs, 'drive', clock.getNowMs());
       const isManualDriveActive =

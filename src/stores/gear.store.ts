@@ -4,6 +4,7 @@ import type { Gear } from '@/domain/gear/gear.schema';
 import { EMPTY_GEAR } from '@/domain/gear/gearCollections';
 import { createSerialQueue } from '@/lib/serialQueue';
 import type { ChargeStore } from './charge.store';
+import type { SettingsStore } from './settings.store';
 import type { StoreDependencies } from './store.types';
 
 type GearState = {
@@ -17,7 +18,7 @@ export type GearStore = StoreApi<GearState>;
 
 export function createGearStore(
   { database }: StoreDependencies,
-  stores: { charge: ChargeStore },
+  stores: { settings: SettingsStore; charge: ChargeStore },
 ): GearStore {
   const enqueueTask = createSerialQueue();
   return createStore<GearState>((set, get) => ({
@@ -29,7 +30,8 @@ export function createGearStore(
       enqueueTask(async () => {
         const storedGear = get().gear;
         const gear = applyChange(storedGear);
-        await stores.charge.getState().checkpointRecords(storedGear);
+        const { settings } = stores.settings.getState();
+        await stores.charge.getState().checkpointRecords(storedGear, settings);
         await database.runTransaction((sql) => writeGear(sql, gear, storedGear));
         set({ gear });
       }),

@@ -2,6 +2,7 @@ import { openDatabase } from '@/database/database';
 import type { Services } from '@/services/services.types';
 import { createBackupStore, type BackupStore } from './backup.store';
 import { createChargeStore, type ChargeStore } from './charge.store';
+import { subscribeChargeCheckpoints } from './chargeCheckpoints';
 import { createChargingStore, type ChargingStore } from './charging.store';
 import { createClockStore, type ClockStore } from './clock.store';
 import { createEnergyStore, type EnergyStore } from './energy.store';
@@ -47,7 +48,7 @@ export async function openStores(services: Services): Promise<Stores> {
   const pro = createProStore(dependencies, { settings });
   const charging = createChargingStore(dependencies, { clock });
   const charge = createChargeStore(dependencies, { clock, settings, spot, weather, charging });
-  const gear = createGearStore(dependencies, { charge });
+  const gear = createGearStore(dependencies, { settings, charge });
   const energy = createEnergyStore(dependencies, { settings, spot, gear, charging });
   const monitor = createMonitorStore(dependencies, { gear, charge, energy });
 
@@ -64,6 +65,7 @@ export async function openStores(services: Services): Promise<Stores> {
     weather.getState().loadState(),
     loadRecords(),
   ]);
+  subscribeChargeCheckpoints({ settings, gear, charge });
   return {
     backup,
     charge,

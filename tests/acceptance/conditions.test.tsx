@@ -33,6 +33,17 @@ describe('manual cloud cover', () => {
     expect(getMetricText('Cloud')).toBe('38 %');
   });
 
+  it('does not revise the estimated charge when it is removed', async () => {
+    const app = await renderApp('pro-offline');
+    await pressControls(/^Cloud:/, 'Overcast');
+    await app.returnAfter(4 * MS_PER_HOUR);
+    const estimatedCharge = getMetricText('Now, estimate');
+
+    await pressControls(/^Your cloud:/, 'Remove my answer');
+
+    expect(getMetricText('Now, estimate')).toBe(estimatedCharge);
+  });
+
   it('ends at sunset', async () => {
     const app = await chooseOvercast();
 

@@ -1,4 +1,5 @@
 import type { ChargingRun } from '../charging/chargingRun.schema';
+import { mergeRuns } from '../charging/chargingRuns';
 import type { PowerSystem } from '../power/powerSystem';
 import type { SolarSlice } from '../sun/solarDay';
 import { hasBattery, type ChargeModel } from './chargeProjection';
@@ -14,7 +15,7 @@ export function createChargeModel(
   nowMs: number,
 ): ChargeModel | null {
   if (!hasBattery(system)) return null;
-  const knownRuns = runs.map((run) =>
+  const knownRuns = mergeRuns(runs).map((run) =>
     run.kind === 'drive' ? { ...run, endMs: Math.min(run.endMs, nowMs) } : run,
   );
   return { system, slices, runs: knownRuns };

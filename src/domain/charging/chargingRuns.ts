@@ -1,6 +1,6 @@
 import type { AltCharger } from '../gear/gear.schema';
 import { sumBy } from '../math/numbers';
-import { containsTime } from '../time/timeRange';
+import { containsTime, mergeRanges } from '../time/timeRange';
 import type { ChargingRun, ChargingRunKind } from './chargingRun.schema';
 
 /** The kind of run during which each kind of charger is active. */
@@ -16,6 +16,14 @@ export function findActiveRun(
   timeMs: number,
 ): ChargingRun | undefined {
   return runs.find((run) => run.kind === kind && containsTime(run, timeMs));
+}
+
+/** Joins overlapping runs of one kind, so that no charger counts twice. */
+export function mergeRuns(runs: readonly ChargingRun[]): ChargingRun[] {
+  const kinds = new Set(runs.map(({ kind }) => kind));
+  return [...kinds].flatMap((kind) =>
+    mergeRanges(runs.filter((run) => run.kind === kind)).map((range) => ({ kind, ...range })),
+  );
 }
 
 /** Returns the summed rating of the chargers that a run of `kind` activates. */

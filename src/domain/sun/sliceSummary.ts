@@ -1,5 +1,5 @@
 import { sumBy } from '../math/numbers';
-import { mergeAdjacentRanges, type TimeRange } from '../time/timeRange';
+import { mergeRanges, type TimeRange } from '../time/timeRange';
 import { getSkyCondition, type SkyCondition } from '../weather/skyCondition';
 import type { SolarSlice } from './solarDay';
 
@@ -27,5 +27,5 @@ export function findPeakRanges(slices: readonly SolarSlice[]): TimeRange[] {
   const thresholdWPerM2 =
     PEAK_FRACTION * Math.max(...slices.map((slice) => slice.irradianceWPerM2));
   if (thresholdWPerM2 === 0) return [];
-  return mergeAdjacentRanges(slices.filter((slice) => slice.irradianceWPerM2 >= thresholdWPerM2));
+  return mergeRanges(slices.filter((slice) => slice.irradianceWPerM2 >= thresholdWPerM2));
 }

@@ -35,12 +35,12 @@ export function filterOverlapping<Item extends TimeRange>(
   return items.filter((item) => item.endMs > range.startMs && item.startMs < range.endMs);
 }
 
-/** Joins each run of ordered, touching ranges into one. */
-export function mergeAdjacentRanges(ranges: readonly TimeRange[]): TimeRange[] {
+/** Joins the ranges that touch or overlap, and returns the result in order. */
+export function mergeRanges(ranges: readonly TimeRange[]): TimeRange[] {
   const mergedRanges: TimeRange[] = [];
-  for (const { startMs, endMs } of ranges) {
+  for (const { startMs, endMs } of [...ranges].sort((a, b) => a.startMs - b.startMs)) {
     const lastRange = mergedRanges.at(-1);
-    if (lastRange?.endMs === startMs) lastRange.endMs = endMs;
+    if (lastRange && startMs <= lastRange.endMs) lastRange.endMs = Math.max(lastRange.endMs, endMs);
     else mergedRanges.push({ startMs, endMs });
   }
   return mergedRanges;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { BatteryOutlook } from '@/domain/advice/batteryOutlook';
 import { hasClearSkyEstimate } from '@/domain/sun/sliceSummary';
-import { filterOverlapping, mergeAdjacentRanges } from '@/domain/time/timeRange';
+import { filterOverlapping, mergeRanges } from '@/domain/time/timeRange';
 import { useDayForecast } from '@/hooks/useDayForecast';
 import { CLEAR_SKY_LABEL } from '@/lib/format/skyText';
 import { useFormatter } from '@/lib/format/useFormatter';
@@ -36,7 +36,7 @@ export function WeekChargeCard({ outlook, warningSoc }: Props): ReactElement {
         warningSoc={warningSoc}
         tz={spot.tz}
         ticks={getWeekdayTicks(timeline.days, outlook)}
-        shadedRanges={mergeAdjacentRanges(estimatedDays)}
+        shadedRanges={mergeRanges(estimatedDays)}
       />
       <ChartLegend
         entries={[
