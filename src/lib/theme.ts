@@ -43,6 +43,7 @@ const lightColors = {
   danger: '#B22921',
   dangerTint: '#FFEBE9',
   chartStroke: '#B88700',
+  chartWindow: '#FFD500',
 };
 
 export type ThemeColors = typeof lightColors;
@@ -73,6 +74,7 @@ const darkColors: ThemeColors = {
   danger: '#FF8A80',
   dangerTint: '#40201D',
   chartStroke: '#FFD500',
+  chartWindow: '#8A7408',
 };
 
 /** Colours of the illustrations. */
@@ -114,6 +116,8 @@ export type Tone = keyof typeof TONES;
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 28 } as const;
 export const radii = { tile: 12, control: 16, card: 20, sheet: 28, pill: 999 } as const;
 export const MIN_TOUCH_SIZE = 44;
+/** Above this font scale, fixed headers stop growing and decoration makes room for text. */
+export const LARGE_FONT_SCALE = 1.3;
 
 export const fontFamilies = {
   regular: 'Inter_400Regular',

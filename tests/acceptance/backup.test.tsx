@@ -22,7 +22,7 @@ it('returns gear, rigs, trips and history to a new, empty app', async () => {
   await pressControls(/^Birdsville/, 'Not now');
 
   await pressControls('Gear');
-  expect(screen.getByText('320 W solar · 2,400 Wh stored · 580 Wh a day')).toBeOnTheScreen();
+  expect(screen.getByText('320 W solar · 2,400 Wh battery · 580 Wh a day')).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Weekender' })).toBeOnTheScreen();
   await pressControls('Trips');
   expect(screen.getByText('Birdsville → Mungerannie → Clayton → Marree')).toBeOnTheScreen();

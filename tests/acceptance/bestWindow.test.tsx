@@ -60,7 +60,7 @@ it('offers the best remaining window once the optimum has ended', async () => {
 
   await pressControls(/Best 3 h left/);
 
-  expect(screen.getByText('Best left: 2:15 pm – 5:15 pm')).toBeOnTheScreen();
+  expect(screen.getByText('Next best: 2:15 pm – 5:15 pm')).toBeOnTheScreen();
 });
 
 it('gives Compass the same aim as the window', async () => {

@@ -67,7 +67,7 @@ it('captions an average from daylight alone as not typical', async () => {
   await app.fastForward(10 * MS_PER_MINUTE);
   await pressControls('Battery', 'History');
 
-  expect(screen.getByText('From 10 min observed · not a typical day')).toBeOnTheScreen();
+  expect(screen.getByText('Scaled up from 10 min observed · not a typical day')).toBeOnTheScreen();
 });
 
 it('reads history one page at a time', async () => {

@@ -103,7 +103,7 @@ it('opens a review drawn from the notes and the recorded energy on finishing', a
   await pressControls(/Finish trip/);
 
   expect(screen.getByLabelText('Your review')).toHaveDisplayValue(
-    /Gums shade the river side after 3 pm.\n1,001\sWh into the battery/,
+    /Gums shade the river side after 3 pm.\s1,001\sWh into the battery/,
   );
 });
 

@@ -49,7 +49,7 @@ describe('the forecasts of a trip', () => {
 
     await pressControls('Trips', /^Birdsville Track/, /^Marree/);
 
-    expect(getMetricText('A day, if clear')).toBe('862 Wh');
+    expect(getMetricText('Solar, clear day')).toBe('862 Wh');
     expect(screen.getByText('216 Wh a day if overcast')).toBeOnTheScreen();
   });
 

@@ -8,6 +8,7 @@ import { buildLoadProfile, getLoadW } from '../power/loadProfile';
 import { getSolarW } from '../power/powerSystem';
 import { MS_PER_DAY, MS_PER_HOUR } from '../time/timeRange';
 import { getBatteryOutlook } from './batteryOutlook';
+import { findLoadOption } from './loadOption';
 import { listShortfallOptions } from './shortfallAdvice';
 
 const CHARGER_W = { generator: 20 * 12, drive: 25 * 12 };
@@ -85,7 +86,7 @@ it('offers the night load that causes the shortfall, not a larger daytime load',
   const start = { timeMs: parseBirdsvilleTime('07-01T19:00'), soc: 30 };
   const { lowAtMs } = getBatteryOutlook(model, start).forecast;
 
-  const [option] = listShortfallOptions(model, start, timeline.days, lowAtMs);
+  const option = findLoadOption(model, start, lowAtMs);
 
   expect(option).toMatchObject({ load: { id: 'night' }, outcome: { kind: 'sufficient' } });
 });

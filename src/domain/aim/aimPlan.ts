@@ -16,7 +16,8 @@ export type AimPlan = {
   aimCount: number;
   steps: AimStep[];
   energyWh: number;
-  /** The gain over the flat plan. */
+  /** The gain over the flat plan, as the difference of the two totals in whole Wh. */
+  gainWh: number;
   gainPct: number;
   isWorthwhile: boolean;
 };
@@ -69,6 +70,8 @@ export function getAimPlans(
           );
     const energyWh = sumBy(steps, (step) => step.energyWh);
     const gainPct = (energyWh / flatStep.energyWh - 1) * 100;
-    return { aimCount, steps, energyWh, gainPct, isWorthwhile: gainPct >= MIN_WORTHWHILE_GAIN_PCT };
+    const gainWh = Math.round(energyWh) - Math.round(flatStep.energyWh);
+    const isWorthwhile = gainPct >= MIN_WORTHWHILE_GAIN_PCT;
+    return { aimCount, steps, energyWh, gainWh, gainPct, isWorthwhile };
   });
 }

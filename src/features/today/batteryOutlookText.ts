@@ -29,14 +29,15 @@ export function describeBatteryOutlook(
   { forecast, overcast }: BatteryOutlook,
   context: OutlookTextContext,
 ): RowText {
+  const title = capitalizeText(describeShortfall(forecast, context) ?? 'enough sun for the week');
+  if (forecast.lowAtMs === context.nowMs) {
+    return { title, subtitle: 'Charge it soon to protect the battery' };
+  }
+  if (forecast.lowAtMs !== null && forecast.lowAtMs === overcast.lowAtMs) {
+    return { title, subtitle: 'If overcast: no sooner' };
+  }
   const overcastAnswer = describeShortfall(overcast, context) ?? 'still lasts the week';
-  return {
-    title: capitalizeText(describeShortfall(forecast, context) ?? 'enough sun for the week'),
-    subtitle:
-      forecast.lowAtMs === context.nowMs
-        ? 'Charge it soon to protect the battery'
-        : `If overcast: ${overcastAnswer}`,
-  };
+  return { title, subtitle: `If overcast: ${overcastAnswer}` };
 }
 
 function describeOutcome({ outcome }: ShortfallOption, context: OutlookTextContext): string {

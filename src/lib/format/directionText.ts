@@ -1,6 +1,7 @@
 import { isNearlyFlat, type PanelAim } from '@/domain/aim/panelAim';
 import type { Coordinates } from '@/domain/location/coordinates';
 import { normalizeBearing } from '@/domain/math/angles';
+import { NO_BREAK_SPACE } from './formatter';
 
 const COMPASS_POINTS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
 const DIRECTION_NAMES = 'north north-east east south-east south south-west west north-west'.split(
@@ -36,7 +37,7 @@ export function formatDirectionName(bearingDeg: number): string {
 /** "5° N, tilt 49°", or "straight up" for a nearly flat panel. */
 export function formatAim(aim: PanelAim): string {
   if (isNearlyFlat(aim)) return 'straight up';
-  return `${formatCompassBearing(aim.azimuthDeg)}, tilt ${formatAngle(aim.tiltDeg)}`;
+  return `${formatCompassBearing(aim.azimuthDeg)}, tilt${NO_BREAK_SPACE}${formatAngle(aim.tiltDeg)}`;
 }
 
 /** "25.9000° S, 139.3500° E". */

@@ -36,7 +36,7 @@ export type Formatter = {
   formatDateRange: (firstDate: LocalDate, lastDate: LocalDate) => string;
 };
 
-const NO_BREAK_SPACE = '\u00a0';
+export const NO_BREAK_SPACE = '\u00a0';
 
 /** Formats `date` with a Luxon `pattern`. */
 export function formatDatePattern(date: LocalDate, pattern: string): string {

@@ -2,7 +2,7 @@ import { FixedOffsetZone } from 'luxon';
 import { countDaysBetween, getLocalDate, type LocalDate } from '@/domain/time/localTime';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@/domain/time/timeRange';
 import { getUtcOffsetMs } from '@/domain/time/timeZone';
-import { formatDatePattern, type Formatter } from './formatter';
+import { formatDatePattern, NO_BREAK_SPACE, type Formatter } from './formatter';
 
 /** "45 min", "3 h" or "10 h 45 min". */
 export function formatTimeSpan(durationMs: number): string {
@@ -10,8 +10,10 @@ export function formatTimeSpan(durationMs: number): string {
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
   if (totalMinutes === 0) return 'under 1 min';
-  if (hours === 0) return `${minutes} min`;
-  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+  const hoursText = `${hours}${NO_BREAK_SPACE}h`;
+  const minutesText = `${minutes}${NO_BREAK_SPACE}min`;
+  if (hours === 0) return minutesText;
+  return minutes === 0 ? hoursText : `${hoursText} ${minutesText}`;
 }
 
 /** "20 min observed" or "3 h observed". Hours round down, so a partial day never reads 24 h. */

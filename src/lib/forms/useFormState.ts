@@ -8,7 +8,7 @@ export type FormControls = {
   /** `closed` follows a successful save, or `closeForm`. */
   status: 'editing' | 'saving' | 'saveFailed' | 'closed';
   isDirty: boolean;
-  hasErrors: boolean;
+  firstError: string | undefined;
   submitForm: () => void;
   closeForm: () => void;
 };
@@ -67,7 +67,7 @@ export function useFormState<Values extends object, Output>(
     errors,
     status,
     isDirty: JSON.stringify(values) !== JSON.stringify(initialValues),
-    hasErrors: Object.values(errors).some(Boolean),
+    firstError: Object.values<string | undefined>(errors).find(Boolean),
     changeValues,
     getFieldProps: (name) => ({
       value: values[name],

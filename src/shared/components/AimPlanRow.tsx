@@ -14,7 +14,7 @@ export function AimPlanRow({ plans }: { plans: AimPlan[] }): ReactElement {
     if (plans.length === 0) return 'When to move portable panels';
     const plan = plans.find(({ isWorthwhile }) => isWorthwhile);
     if (!plan) return 'Aiming isn’t worth the effort';
-    return `${AIM_PLAN_NAMES[plan.aimCount]}: ${formatEnergy(plan.energyWh - plans[0].energyWh)} more`;
+    return `${AIM_PLAN_NAMES[plan.aimCount]}: ${formatEnergy(plan.gainWh)} more`;
   }
 
   return (

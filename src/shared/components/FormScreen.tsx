@@ -43,9 +43,10 @@ export function FormScreen({
       header={<StackHeader title={title} trailing={headerAction} />}
       footer={
         <>
-          {form.hasErrors && (
-            <Caption color="danger" isCentered>
-              Check the fields marked in red.
+          {/* The field itself can be scrolled out of view. */}
+          {form.firstError !== undefined && (
+            <Caption aria-hidden color="danger" isCentered numberOfLines={2}>
+              Not saved. {form.firstError}
             </Caption>
           )}
           <SubmitButton label={submitLabel} form={form} />

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing, type Tone } from '@/lib/theme';
 import { AppText } from './AppText';
 import { Caption } from './Caption';
@@ -7,13 +7,15 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
 
+const MIN_TITLE_WIDTH = 100;
+
 export type ListRowProps = {
   title: string;
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;
-  /** A figure at the trailing edge. */
-  value?: string;
+  /** A figure at the trailing edge, which wraps below the titles when space runs out. */
+  value?: string | ReactElement;
   /** Replaces the chevron. It is outside the row's button, so it may be a control. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -28,18 +30,21 @@ export function ListRow({
   trailing,
   onPress,
 }: ListRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
       <View style={styles.texts}>
-        <View style={styles.titles}>
+        <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
           <AppText variant="bodyStrong">{title}</AppText>
           {subtitle !== undefined && <Caption>{subtitle}</Caption>}
         </View>
-        {value !== undefined && (
+        {typeof value === 'string' ? (
           <AppText variant="bodyStrong" style={styles.value}>
             {value}
           </AppText>
+        ) : (
+          value
         )}
       </View>
     </>
@@ -76,6 +81,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: '40%', gap: 1 },
+  titles: { flexGrow: 1, flexShrink: 1, gap: 1 },
   value: { flexShrink: 1 },
 });

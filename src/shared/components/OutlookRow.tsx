@@ -31,8 +31,8 @@ export function OutlookRow({ title, outlook, maxEnergyWh }: Props): ReactElement
       tone={sky ? 'accent' : 'neutral'}
       title={title}
       subtitle={subtitle}
-      trailing={
-        energyWh !== null && (
+      value={
+        energyWh === null ? undefined : (
           <View style={styles.energy}>
             <AppText variant="bodyStrong">{formatEnergy(energyWh)}</AppText>
             <ProgressBar fraction={maxEnergyWh > 0 ? energyWh / maxEnergyWh : 0} />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_SIZE, spacing } from '@/lib/theme';
+import { LARGE_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '@/lib/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -13,7 +13,14 @@ export function StackHeader({ title, trailing }: Props): ReactElement {
   return (
     <View style={styles.header}>
       <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
-      <AppText role="heading" variant="cardTitle" isCentered style={styles.title}>
+      <AppText
+        role="heading"
+        variant="cardTitle"
+        numberOfLines={2}
+        maxFontSizeMultiplier={LARGE_FONT_SCALE}
+        isCentered
+        style={styles.title}
+      >
         {title}
       </AppText>
       <View style={styles.trailing}>{trailing}</View>

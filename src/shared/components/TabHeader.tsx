@@ -33,5 +33,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   title: { flexShrink: 1 },
-  trailing: { marginLeft: 'auto' },
+  trailing: { marginLeft: 'auto', marginBottom: spacing.xs },
 });

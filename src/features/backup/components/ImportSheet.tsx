@@ -34,6 +34,7 @@ export function ImportSheet({ backupImport, onPairMonitors }: Props): ReactEleme
           onClose={closeImport}
           footer={
             <Button
+              variant="danger"
               label="Replace everything"
               isBusy={step.kind === 'importing'}
               onPress={() => confirmImport(step.backup)}

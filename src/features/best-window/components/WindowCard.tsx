@@ -59,7 +59,7 @@ export function WindowCard({ outlook, nextWindow }: Props): ReactElement {
           <ListRow
             icon="time-outline"
             tone="solid"
-            title={`${nextWindow.startMs < day.endMs ? 'Best left' : 'Tomorrow'}: ${formatTimeRange(nextWindow, day.tz)}`}
+            title={`${nextWindow.startMs < day.endMs ? 'Next best' : 'Tomorrow'}: ${formatTimeRange(nextWindow, day.tz)}`}
             subtitle={describeWindow(nextWindow)}
             onPress={() =>
               navigation.popTo('Tabs', {

@@ -60,7 +60,7 @@ export function BestWindowScreen(): ReactElement {
       )}
       <CardHeader
         title="3-day outlook"
-        trailing={today.energyWh !== null && <Caption>Panels lying flat</Caption>}
+        trailing={today.energyWh !== null && <Caption>Whole day, panels flat</Caption>}
       />
       <ListCard>
         {outlooks.map((outlook) => (

@@ -41,7 +41,7 @@ export function AimPlanComparison({ plans }: { plans: AimPlan[] }): ReactElement
         <Headline
           title={
             selectedPlan.isWorthwhile
-              ? `Gain ${formatEnergy(selectedPlan.energyWh - flatPlan.energyWh)}`
+              ? `Gain ${formatEnergy(selectedPlan.gainWh)}`
               : 'Leave them flat'
           }
           subtitle={joinDetails(

@@ -26,7 +26,7 @@ export function GearScreen(): ReactElement {
   const closeSheet = (): void => setIsAdding(false);
   const totals = joinDetails(
     panels.length > 0 && `${formatNumber(sumBy(panels, (panel) => panel.ratedW))} W solar`,
-    bank && `${formatEnergy(bank.capacityWh)} stored`,
+    bank && `${formatEnergy(bank.capacityWh)} battery`,
     loads.length > 0 && `${formatEnergy(sumBy(loads, getDailyLoadWh))} a day`,
   );
 

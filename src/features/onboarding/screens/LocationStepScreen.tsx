@@ -11,6 +11,10 @@ export function LocationStepScreen(): ReactElement {
   const backupImport = useBackupImport();
   const [isEnteringCoordinates, setIsEnteringCoordinates] = useState(false);
 
+  const restoreButton = (
+    <Button variant="plain" label="Restore from a backup" onPress={backupImport.pickFile} />
+  );
+
   return (
     <OnboardingStep
       stepNumber={1}
@@ -26,12 +30,13 @@ export function LocationStepScreen(): ReactElement {
             label="Enter coordinates"
             onPress={() => setIsEnteringCoordinates(true)}
           />
-          <Button variant="plain" label="Restore from a backup" onPress={backupImport.pickFile} />
+          {!failure && restoreButton}
         </>
       }
     >
       <Hint icon="lock-closed-outline" text="Your location is read only while the app is open." />
       <SavedSpotList />
+      {failure && restoreButton}
       {isEnteringCoordinates && (
         <CoordinatesSheet onClose={() => setIsEnteringCoordinates(false)} />
       )}

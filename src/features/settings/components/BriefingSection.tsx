@@ -24,7 +24,7 @@ export function BriefingSection(): ReactElement {
         <SwitchRow
           icon="notifications-outline"
           title="Morning briefing"
-          subtitle="Set each time you open Wattle"
+          subtitle="Opening Wattle schedules the next one"
           isOn={isBriefingOn}
           onChange={(isOn) => (isOn ? enableBriefing() : saveSettings({ briefingOn: false }))}
         />

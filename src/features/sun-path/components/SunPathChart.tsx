@@ -82,7 +82,7 @@ export function SunPathChart({ series, peakRanges, tz, onScrub }: Props): ReactE
           { label: 'Altitude', color: 'info' },
           { label: 'Clear sky', color: 'other' },
           { label: 'Peak hours', color: 'highlight', isHidden: peakRanges.length === 0 },
-          { label: 'Best window', color: 'accent', isHidden: !window },
+          { label: 'Best window', color: 'chartWindow', isHidden: !window },
         ]}
       />
     </Card>

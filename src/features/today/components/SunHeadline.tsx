@@ -5,7 +5,7 @@ import { useCurrentConditions } from '@/hooks/useCurrentConditions';
 import { useDayForecast } from '@/hooks/useDayForecast';
 import { useSunPhase } from '@/hooks/useSunPhase';
 import { useFormatter } from '@/lib/format/useFormatter';
-import { fontFamilies, spacing } from '@/lib/theme';
+import { fontFamilies, LARGE_FONT_SCALE, spacing } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { PanelScene } from '@/shared/components/artwork/PanelScene';
 import { Figure } from '@/shared/components/Figure';
@@ -15,7 +15,7 @@ const SCENE_WIDTH_FRACTION = 0.41;
 
 /** The present irradiance, or the next sunrise at night, beside the panel scene. */
 export function SunHeadline(): ReactElement {
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const formatter = useFormatter();
   const { spot, timeline } = useDayForecast();
   const phase = useSunPhase();
@@ -33,10 +33,12 @@ export function SunHeadline(): ReactElement {
           {describeSunOutlook(phase, timeline.slices, timeMs, formatter)}
         </AppText>
       </View>
-      <PanelScene
-        sky={phase.isSunUp ? getSkyCondition(weather.cloudPct ?? 0) : 'night'}
-        width={width * SCENE_WIDTH_FRACTION}
-      />
+      {fontScale <= LARGE_FONT_SCALE && (
+        <PanelScene
+          sky={phase.isSunUp ? getSkyCondition(weather.cloudPct ?? 0) : 'night'}
+          width={width * SCENE_WIDTH_FRACTION}
+        />
+      )}
     </View>
   );
 }

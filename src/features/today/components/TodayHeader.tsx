@@ -4,7 +4,7 @@ import { useCurrentConditions } from '@/hooks/useCurrentConditions';
 import { useDayForecast } from '@/hooks/useDayForecast';
 import { useForecastBadge } from '@/hooks/useForecastBadge';
 import { useStackNavigation } from '@/lib/routes';
-import { spacing } from '@/lib/theme';
+import { LARGE_FONT_SCALE, spacing } from '@/lib/theme';
 import { AppText } from '@/shared/components/AppText';
 import { Badge, type BadgeProps } from '@/shared/components/Badge';
 import { Icon } from '@/shared/components/Icon';
@@ -35,7 +35,12 @@ export function TodayHeader({ onRefresh }: { onRefresh: () => void }): ReactElem
           style={styles.spotButton}
         >
           <Icon name="location" size={19} />
-          <AppText variant="cardTitle" style={styles.spotName}>
+          <AppText
+            variant="cardTitle"
+            numberOfLines={2}
+            maxFontSizeMultiplier={LARGE_FONT_SCALE}
+            style={styles.spotName}
+          >
             {spotName}
           </AppText>
           <Icon name="chevron-down" size={16} />

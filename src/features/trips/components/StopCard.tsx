@@ -41,7 +41,7 @@ export function StopCard({ view }: { view: StopView }): ReactElement {
       style={styles.button}
     >
       <Card isHighlighted={timing === 'current'} style={styles.card}>
-        <SplitRow isTopAligned trailing={<Badge {...getStopBadge(view)} />}>
+        <SplitRow isHeading trailing={<Badge {...getStopBadge(view)} />}>
           <AppText variant="cardTitle">{stop.name}</AppText>
           <Caption>{formatDateRange(stop.arrive, stop.depart)}</Caption>
         </SplitRow>

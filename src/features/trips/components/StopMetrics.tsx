@@ -12,7 +12,7 @@ export function StopMetrics({ view }: { view: StopView }): ReactElement {
     <>
       <MetricRow>
         <Metric
-          label={isClearSkyEstimate ? 'A day, if clear' : 'Solar a day'}
+          label={isClearSkyEstimate ? 'Solar, clear day' : 'Solar a day'}
           value={meanDailyWh === null ? null : formatNumber(meanDailyWh)}
           unit="Wh"
         />

@@ -34,7 +34,8 @@ export function useTripOutlook(tripId: string): TripOutlook | null {
 
   // Time before the first stop counts load only, so a distant start would arrive empty.
   const isUnderWay =
-    status === 'active' && itinerary.some(({ arrive, tz }) => arrive <= addDays(getLocalDate(nowMs, tz), 1));
+    status === 'active' &&
+    itinerary.some(({ arrive, tz }) => arrive <= addDays(getLocalDate(nowMs, tz), 1));
   const presentSoc = isUnderWay && projection ? projection.start.soc : null;
   const currentStop = isUnderWay ? findTodaysStop(itinerary, nowMs) : undefined;
   const charges = hasBattery(system) ? projectTripCharge(outlooks, system, nowMs, presentSoc) : [];

@@ -13,7 +13,12 @@ export function ChartLegend({ entries }: Props): ReactElement {
         .filter((entry) => !entry.isHidden)
         .map(({ label, color }) => (
           <View key={label} style={styles.entry}>
-            <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
+            <View
+              style={[
+                styles.swatch,
+                { backgroundColor: colors[color], borderColor: colors.controlTrack },
+              ]}
+            />
             <Caption>{label}</Caption>
           </View>
         ))}
@@ -24,5 +29,5 @@ export function ChartLegend({ entries }: Props): ReactElement {
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  swatch: { width: 10, height: 10, borderRadius: 3 },
+  swatch: { width: 12, height: 12, borderRadius: 4, borderWidth: 1 },
 });

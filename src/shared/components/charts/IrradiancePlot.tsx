@@ -49,7 +49,7 @@ export function IrradiancePlot({
           x={xScale(window.startMs)}
           width={xScale(window.endMs) - xScale(window.startMs)}
           height={plotBottom}
-          fill={colors.accent}
+          fill={colors.chartWindow}
           clipPath={`url(#${clipId})`}
         />
       )}

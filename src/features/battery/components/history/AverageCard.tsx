@@ -3,6 +3,7 @@ import type { EnergyDay } from '@/domain/energy/energy.schema';
 import { getDailyAverage, isPartialDay } from '@/domain/energy/energyTotals';
 import { createSequence } from '@/domain/math/numbers';
 import { addDays } from '@/domain/time/localTime';
+import { MS_PER_DAY } from '@/domain/time/timeRange';
 import { useDayForecast } from '@/hooks/useDayForecast';
 import { formatDatePattern } from '@/lib/format/formatter';
 import { joinDetails } from '@/lib/format/listText';
@@ -53,7 +54,7 @@ export function AverageCard({ recentDays }: { recentDays: EnergyDay[] }): ReactE
       <Caption>
         {average
           ? joinDetails(
-              `From ${formatObservedTime(average.observedMs)}`,
+              `${average.observedMs < MS_PER_DAY ? 'Scaled up from' : 'From'} ${formatObservedTime(average.observedMs)}`,
               !average.isTypical && 'not a typical day',
             )
           : `Nothing observed in the last ${dayCount} days`}

@@ -24,7 +24,7 @@ export function CurrentTiles({ sample }: { sample: BmsSample | undefined }): Rea
             <Metric
               {...metricProps}
               color={tone.foreground}
-              value={formatNumber(Math.abs(sample.amps), 1)}
+              value={formatNumber(Math.abs(sample.amps), Math.abs(sample.amps) < 100 ? 1 : 0)}
               unit={`A · ${formatNumber(Math.abs(sample.amps * sample.volts))} W`}
             />
           </Card>

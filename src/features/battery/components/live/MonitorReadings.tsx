@@ -25,6 +25,7 @@ export function MonitorReadings({ battery }: { battery: Battery }): ReactElement
   const { source, isDark } = useChargeSource();
   const sample = state === 'connected' ? lastSample : undefined;
   const tempC = sample?.tempC ?? null;
+  const isSourceUnknown = source === 'solar' && isDark;
   const limit = sample && getTimeToLimit(battery, sample);
 
   return (
@@ -33,7 +34,7 @@ export function MonitorReadings({ battery }: { battery: Battery }): ReactElement
       {hasWriteFailed && (
         <Notice tone="danger" message="History isn’t being saved. Check your phone’s storage." />
       )}
-      {source === 'solar' && isDark && <AfterDarkPrompt />}
+      {isSourceUnknown && <AfterDarkPrompt />}
       <ChargeRing battery={battery} soc={lastSample?.soc ?? null} isLive={sample !== undefined} />
       <CurrentTiles sample={sample} />
       <Card>
@@ -44,7 +45,10 @@ export function MonitorReadings({ battery }: { battery: Battery }): ReactElement
             value={tempC === null ? null : formatTemperature(tempC)}
             unit={temperatureSymbol}
           />
-          <Metric label="Source" value={sample && source ? SOURCE_LABELS[source] : null} />
+          <Metric
+            label="Source"
+            value={sample && source && !isSourceUnknown ? SOURCE_LABELS[source] : null}
+          />
         </MetricRow>
         {limit && (
           <Hint

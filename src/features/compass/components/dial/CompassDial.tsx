@@ -16,6 +16,7 @@ import { assignBandRings, BAND_THICKNESS } from './dialLayout';
 
 const MIN_RADIUS = 126;
 const LABEL_INSET = 56;
+const INNER_RING_LABEL_INSET = 66;
 
 type Props = { heading: Heading; bands: SunBand[]; targetAzimuthDeg: number | undefined };
 
@@ -25,6 +26,7 @@ export function CompassDial({ heading, bands, targetAzimuthDeg }: Props): ReactE
   const { dialHeadingDeg } = heading;
   const radius = Math.round(clampNumber(height * 0.186, MIN_RADIUS, width / 2 - spacing.gutter));
   const ringIndexes = assignBandRings(bands);
+  const labelInset = ringIndexes.includes(1) ? INNER_RING_LABEL_INSET : LABEL_INSET;
   const rotationStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: `${-dialHeadingDeg.get()}deg` }],
   }));
@@ -38,7 +40,7 @@ export function CompassDial({ heading, bands, targetAzimuthDeg }: Props): ReactE
           style={[StyleSheet.absoluteFill, styles.centered, rotationStyle]}
         >
           <DialFace radius={radius} targetAzimuthDeg={targetAzimuthDeg} />
-          <BearingLabels labelRadius={radius - LABEL_INSET} dialHeadingDeg={dialHeadingDeg} />
+
           {bands.map((band, index) => (
             <DialBand
               key={band.hoursAhead}
@@ -48,6 +50,7 @@ export function CompassDial({ heading, bands, targetAzimuthDeg }: Props): ReactE
               dialHeadingDeg={dialHeadingDeg}
             />
           ))}
+          <BearingLabels labelRadius={radius - labelInset} dialHeadingDeg={dialHeadingDeg} />
         </Animated.View>
         {heading.hasCompass && (
           <CenteredCanvas radius={radius}>
