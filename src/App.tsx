@@ -1,5 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { MonitorConnections } from '@/features/battery/components/MonitorConnections';
@@ -16,6 +17,7 @@ import { useSetting } from '@/hooks/useSetting';
 import { useStartup } from '@/hooks/useStartup';
 import { createFormatter } from '@/lib/format/formatter';
 import { FormatterContext } from '@/lib/format/useFormatter';
+import { darkTheme, lightTheme, ThemeContext } from '@/lib/theme';
 import { ToastHost } from '@/lib/toast';
 import { ToggleFeedbackContext } from '@/lib/toggleFeedback';
 import { AppNavigator } from '@/navigation/AppNavigator';
@@ -27,29 +29,32 @@ import { ServicesContext, StoresContext, useLifecycleStore, useServices } from '
 /** The entry point provides the safe area and the services. */
 export function App({ services }: { services: Services }): ReactElement {
   const startup = useStartup(services);
+  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   return (
-    <GestureHandlerRootView>
-      <KeyboardProvider>
-        <StatusBar style="auto" />
-        {startup.status === 'failed' && (
-          <FailureScreen
-            title="Wattle can’t open your data"
-            message="Nothing has been deleted. Check that your phone has free storage and that Wattle is up to date."
-            onRetry={startup.retryStartup}
-          />
-        )}
-        {startup.status === 'ready' && (
-          <ServicesContext value={services}>
-            <StoresContext value={startup.stores}>
-              <ErrorBoundary>
-                <LoadedApp />
-              </ErrorBoundary>
-            </StoresContext>
-          </ServicesContext>
-        )}
-        <ToastHost />
-      </KeyboardProvider>
-    </GestureHandlerRootView>
+    <ThemeContext value={theme}>
+      <GestureHandlerRootView>
+        <KeyboardProvider>
+          <StatusBar style="auto" />
+          {startup.status === 'failed' && (
+            <FailureScreen
+              title="Wattle can’t open your data"
+              message="Nothing has been deleted. Check that your phone has free storage and that Wattle is up to date."
+              onRetry={startup.retryStartup}
+            />
+          )}
+          {startup.status === 'ready' && (
+            <ServicesContext value={services}>
+              <StoresContext value={startup.stores}>
+                <ErrorBoundary>
+                  <LoadedApp />
+                </ErrorBoundary>
+              </StoresContext>
+            </ServicesContext>
+          )}
+          <ToastHost />
+        </KeyboardProvider>
+      </GestureHandlerRootView>
+    </ThemeContext>
   );
 }
 

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet, useColorScheme, type TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 /** Colours that are the same in both themes. */
 const fixedColors = {
@@ -169,12 +169,11 @@ export const darkTheme: Theme = {
   },
 };
 
-/** Fixes the theme of a subtree, such as the controls over the camera preview. */
-export const ThemeOverrideContext = createContext<Theme | null>(null);
+/** `App` provides the system's theme, so that no text or icon subscribes to it separately. */
+export const ThemeContext = createContext(lightTheme);
 
 export function useTheme(): Theme {
-  const systemTheme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
-  return useContext(ThemeOverrideContext) ?? systemTheme;
+  return useContext(ThemeContext);
 }
 
 /** Builds a style sheet once per theme and returns a hook that selects the current one. */

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
-import { darkTheme, spacing, ThemeOverrideContext } from '@/lib/theme';
+import { darkTheme, spacing, ThemeContext } from '@/lib/theme';
 import { Badge } from '@/shared/components/Badge';
 import { Card } from '@/shared/components/Card';
 import { useServices } from '@/stores/context';
@@ -27,7 +27,7 @@ export function CameraModeView({
   const hasLocked = useStore(alignment.readout, (readout) => readout.lockedAim !== null);
 
   return (
-    <ThemeOverrideContext value={darkTheme}>
+    <ThemeContext value={darkTheme}>
       <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <StatusBar style="light" />
         {isVisible && <CameraPreview onUnavailable={modeControl.reportCameraUnavailable} />}
@@ -46,7 +46,7 @@ export function CameraModeView({
           <LockActions {...alignment} />
         </View>
       </View>
-    </ThemeOverrideContext>
+    </ThemeContext>
   );
 }
 
