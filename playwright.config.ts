@@ -8,6 +8,14 @@ const VIEWPORTS = [
 ];
 const COLOR_SCHEMES = ['light', 'dark'] as const;
 
+export const DEV_SERVER = {
+  command: 'npm run dev',
+  url: `${BASE_URL}/status`,
+  reuseExistingServer: !process.env.CI,
+  timeout: 180_000,
+  env: { EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+};
+
 const screenshotProjects = VIEWPORTS.flatMap((viewport) =>
   COLOR_SCHEMES.map((colorScheme) => ({
     name: `screens-${viewport.width}x${viewport.height}-${colorScheme}`,
@@ -34,11 +42,5 @@ export default defineConfig({
     ...screenshotProjects,
     { name: 'screens-large-text', testDir: 'e2e/screenshots', metadata: { fontScale: 2 } },
   ],
-  webServer: {
-    command: 'npm run dev',
-    url: `${BASE_URL}/status`,
-    reuseExistingServer: !process.env.CI,
-    timeout: 180_000,
-    env: { EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
-  },
+  webServer: DEV_SERVER,
 });

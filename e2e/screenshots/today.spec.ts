@@ -25,7 +25,7 @@ for (const scenario of [
     await captureState(`today-${scenario}`);
     await app.pressControls(/^(Sun path|Tomorrow)$/);
     await captureState(`sun-path-${scenario}`);
-    await app.pressControls('Back', /Best (3 h|window)/);
+    await app.pressControls('Back', /Best (3\sh|window)/);
     await captureState(`best-window-${scenario}`);
   });
 }
@@ -55,7 +55,7 @@ captureStates('entering the charge', 'pro-no-charge', async (app, captureState) 
 });
 
 captureStates('custom and passed windows', 'pro-basic', async (app, captureState) => {
-  await app.pressControls(/Best 3 h/, 'Custom');
+  await app.pressControls(/Best 3\sh/, 'Custom');
   await captureState('best-window-custom');
   await app.pressControls(...Array(8).fill('Decrease End'));
   await captureState('best-window-invalid');
