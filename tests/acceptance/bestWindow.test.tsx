@@ -63,6 +63,14 @@ it('offers the best remaining window once the optimum has ended', async () => {
   expect(screen.getByText('Next best: 2:15 pm – 5:15 pm')).toBeOnTheScreen();
 });
 
+it('leads with tomorrow’s window when today’s last sun yields nothing', async () => {
+  await renderApp('pro-basic', { time: '2027-07-01T17:35:00+10:00' });
+
+  await pressControls(/Best 3 h/);
+
+  expect(screen.getByText(/^Tomorrow · \d+ Wh expected/)).toBeOnTheScreen();
+});
+
 it('gives Compass the same aim as the window', async () => {
   await renderApp('pro-basic');
 

@@ -18,7 +18,7 @@ import { ListRow } from '@/shared/components/ListRow';
 
 type Props = { outlook: DayOutlook; nextWindow: ChargingWindow | null };
 
-/** Today's window, and the next one once it has ended. */
+/** A day's window, and the best remaining one once it has ended. */
 export function WindowCard({ outlook, nextWindow }: Props): ReactElement {
   const navigation = useStackNavigation();
   const { formatTimeRange, formatEnergy } = useFormatter();
@@ -33,6 +33,7 @@ export function WindowCard({ outlook, nextWindow }: Props): ReactElement {
 
   function describeWindow({ energyWh, aim, endMs }: ChargingWindow): string {
     const details = joinDetails(
+      day.startMs > conditions.timeMs && 'tomorrow',
       energyWh !== null && `${formatEnergy(energyWh)} expected`,
       endMs <= conditions.timeMs ? 'this window has passed' : `face ${formatAim(aim)}`,
       outlook.isClearSkyEstimate && CLEAR_SKY_LABEL.toLowerCase(),
@@ -59,7 +60,7 @@ export function WindowCard({ outlook, nextWindow }: Props): ReactElement {
           <ListRow
             icon="time-outline"
             tone="solid"
-            title={`${nextWindow.startMs < day.endMs ? 'Next best' : 'Tomorrow'}: ${formatTimeRange(nextWindow, day.tz)}`}
+            title={`Next best: ${formatTimeRange(nextWindow, day.tz)}`}
             subtitle={describeWindow(nextWindow)}
             onPress={() =>
               navigation.popTo('Tabs', {

@@ -27,7 +27,8 @@ export function BestWindowScreen(): ReactElement {
   const choice = useSetting('windowChoice');
   const saveSettings = useSaveSettings();
   const { outlooks, nextWindow } = useChargingWindows();
-  const [today] = outlooks;
+  const [today, tomorrow] = outlooks;
+  const leadingOutlook = nextWindow && nextWindow === tomorrow.window ? tomorrow : today;
   const maxEnergyWh = Math.max(...outlooks.map((outlook) => outlook.energyWh ?? 0));
 
   function changeChoice(changes: Partial<WindowChoice>): void {
@@ -42,7 +43,7 @@ export function BestWindowScreen(): ReactElement {
         value={choice.mode}
         onChange={(mode) => changeChoice({ mode })}
       />
-      <WindowCard outlook={today} nextWindow={nextWindow} />
+      <WindowCard outlook={leadingOutlook} nextWindow={nextWindow} />
       {choice.mode === 'custom' ? (
         <CustomWindowCard choice={choice} onChange={changeChoice} />
       ) : (
