@@ -27,7 +27,7 @@ export function OnboardingStep({
   footer,
   children,
 }: Props): ReactElement {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const progress = (
     <View
       accessible
@@ -46,7 +46,7 @@ export function OnboardingStep({
   return (
     <Screen header={progress} footer={footer}>
       <View style={styles.artwork}>
-        <PanelScene sky={sky} width={height < SHORT_SCREEN_HEIGHT ? 150 : 270} />
+        <PanelScene sky={sky} width={height / fontScale < SHORT_SCREEN_HEIGHT ? 150 : 270} />
       </View>
       <AppText role="heading" variant="title" style={styles.title}>
         {title}

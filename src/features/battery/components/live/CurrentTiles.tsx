@@ -4,6 +4,7 @@ import { getCurrentDirection } from '@/domain/battery/timeToLimit';
 import type { BmsSample } from '@/domain/bms/bms.types';
 import { useFormatter } from '@/lib/format/useFormatter';
 import { spacing, TONES, useTheme } from '@/lib/theme';
+import { Caption } from '@/shared/components/Caption';
 import { Card } from '@/shared/components/Card';
 import { Metric } from '@/shared/components/Metric';
 
@@ -18,32 +19,39 @@ export function CurrentTiles({ sample }: { sample: BmsSample | undefined }): Rea
   const { formatNumber } = useFormatter();
   return (
     <View style={styles.row}>
-      {TILES.map(({ direction, tone, ...metricProps }) =>
-        sample && getCurrentDirection(sample.amps) === direction ? (
-          <Card key={direction} style={[styles.tile, { backgroundColor: colors[tone.background] }]}>
+      {TILES.map(({ direction, tone, ...metricProps }) => {
+        const isActive = sample !== undefined && getCurrentDirection(sample.amps) === direction;
+        const amps = isActive ? Math.abs(sample.amps) : 0;
+        return (
+          <Card
+            key={direction}
+            style={[styles.tile, isActive && { backgroundColor: colors[tone.background] }]}
+          >
             <Metric
               {...metricProps}
-              color={tone.foreground}
-              value={formatNumber(Math.abs(sample.amps), Math.abs(sample.amps) < 100 ? 1 : 0)}
-              unit={`A · ${formatNumber(Math.abs(sample.amps * sample.volts))} W`}
-            />
-          </Card>
-        ) : (
-          <Card key={direction} style={styles.tile}>
-            <Metric
-              {...metricProps}
-              color="textSecondary"
-              value={sample ? formatNumber(0, 1) : null}
+              color={isActive ? tone.foreground : 'textSecondary'}
+              value={sample ? formatNumber(amps, 1) : null}
               unit="A"
             />
+            {isActive && (
+              <Caption style={styles.power}>{formatNumber(amps * sample.volts)} W</Caption>
+            )}
           </Card>
-        ),
-      )}
+        );
+      })}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  tile: { flex: 1 },
+  tile: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: 0,
+  },
+  power: { paddingBottom: 2 },
 });
