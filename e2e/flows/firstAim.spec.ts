@@ -58,7 +58,7 @@ test('a Pro user locks on in both alignment modes and uses the aim', async ({ ap
   await app.pressControls('Use this aim in my estimates');
   await app.openTab('Today');
 
-  await app.expectText(/Aimed 3\d° NE, tilt 5\d°/);
+  await app.expectText(/Aimed 3\d° NE, tilt\s5\d°/);
 });
 
 test('a wide window frames the app, and its controls load a scenario', async ({ app }) => {
