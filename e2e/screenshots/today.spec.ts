@@ -76,3 +76,11 @@ captureStates('battery outlook without a charge', 'pro-basic', async (app, captu
   await app.runDevControl('Leave the app for', '25 h');
   await captureState('battery-outlook-no-charge');
 });
+
+captureStates('a forecast that cannot be written', 'free', async (app, captureState) => {
+  await app.expectText('Updated just now');
+  await app.runDevControl('Storage', 'full');
+  await app.pressControls(/Refresh/);
+  await app.expectText('Forecast not saved');
+  await captureState('today-forecast-not-saved');
+});
